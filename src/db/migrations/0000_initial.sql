@@ -1,0 +1,105 @@
+CREATE TABLE `activities` (
+	`entry_id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`minutes` integer NOT NULL,
+	`intensity` text,
+	`steps` integer,
+	FOREIGN KEY (`entry_id`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `cycle_events` (
+	`entry_id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`flow` integer,
+	`symptoms` text NOT NULL,
+	FOREIGN KEY (`entry_id`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`start_at` text NOT NULL,
+	`start_offset_minutes` integer NOT NULL,
+	`end_at` text,
+	`end_offset_minutes` integer,
+	`local_date` text NOT NULL,
+	`source` text NOT NULL,
+	`external_id` text,
+	`data_origin` text,
+	`is_hidden` integer NOT NULL,
+	`note` text,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `entries_by_date` ON `entries` (`local_date`,`start_at`,`id`);--> statement-breakpoint
+CREATE INDEX `entries_by_type` ON `entries` (`type`,`local_date`,`start_at`,`id`);--> statement-breakpoint
+CREATE TABLE `gut_checks` (
+	`entry_id` text PRIMARY KEY NOT NULL,
+	`bristol` integer,
+	`bloating` integer,
+	`pain` integer,
+	FOREIGN KEY (`entry_id`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `meals` (
+	`entry_id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`meal_type` text NOT NULL,
+	`items` text NOT NULL,
+	`trigger_tags` text NOT NULL,
+	`photo_file_name` text,
+	`guidance` text,
+	FOREIGN KEY (`entry_id`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `moods` (
+	`entry_id` text PRIMARY KEY NOT NULL,
+	`mood` integer NOT NULL,
+	`energy` integer,
+	`stress` integer,
+	`factors` text NOT NULL,
+	FOREIGN KEY (`entry_id`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `sleep_sessions` (
+	`entry_id` text PRIMARY KEY NOT NULL,
+	`duration_min` integer NOT NULL,
+	`stages` text NOT NULL,
+	`quality` integer,
+	FOREIGN KEY (`entry_id`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `substances` (
+	`entry_id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`name` text NOT NULL,
+	`amount` real NOT NULL,
+	`unit` text NOT NULL,
+	FOREIGN KEY (`entry_id`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `substances_by_kind` ON `substances` (`kind`,`name`);--> statement-breakpoint
+CREATE TABLE `weights` (
+	`entry_id` text PRIMARY KEY NOT NULL,
+	`value_kg` real NOT NULL,
+	FOREIGN KEY (`entry_id`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `vital_samples` (
+	`id` text PRIMARY KEY NOT NULL,
+	`metric` text NOT NULL,
+	`value` real NOT NULL,
+	`unit` text NOT NULL,
+	`at` text NOT NULL,
+	`offset_minutes` integer NOT NULL,
+	`local_date` text NOT NULL,
+	`source` text NOT NULL,
+	`external_id` text,
+	`data_origin` text,
+	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `vital_samples_external_id_unique` ON `vital_samples` (`external_id`);--> statement-breakpoint
+CREATE INDEX `vital_samples_by_metric` ON `vital_samples` (`metric`,`local_date`,`at`,`value`);--> statement-breakpoint
+CREATE INDEX `user_entered_vital_samples` ON `vital_samples` (`local_date`,`at`,`id`) WHERE source <> 'import';

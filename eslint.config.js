@@ -44,7 +44,11 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
-      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        // The type of a style factory is the shape of its literal.
+        { allowExpressions: true, allowedNames: ['createStyles'] },
+      ],
     },
   },
   {
@@ -75,6 +79,11 @@ module.exports = defineConfig([
         { patterns: ['react*', '@react*', 'expo*', '@expo*', 'node:*', 'axios', 'drizzle*'] },
       ],
     },
+  },
+  {
+    // A `jest.mock` factory cannot use imports.
+    files: TEST_FILES,
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
     files: ['**/*.js'],

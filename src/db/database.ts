@@ -15,7 +15,9 @@ export interface Database {
    * Queues a task and runs it atomically. There is one connection, so a task must not call
    * `runTransaction` (deadlock) or wait on the network or Health Connect.
    */
-  runTransaction: <Result>(runTask: (transaction: Transaction) => Promise<Result>) => Promise<Result>;
+  runTransaction: <Result>(
+    runTask: (transaction: Transaction) => Promise<Result>,
+  ) => Promise<Result>;
   /** Removes the bytes of deleted rows from the database file and its write-ahead log. */
   purgeDeletedBytes: () => Promise<void>;
 }
@@ -26,7 +28,9 @@ export class DatabaseError extends Error {
 
   constructor(cause: unknown) {
     const isStorageFull = cause instanceof Error && /disk is full|SQLITE_FULL/i.test(cause.message);
-    super(isStorageFull ? 'SQL statement failed: storage is full' : 'SQL statement failed', { cause });
+    super(isStorageFull ? 'SQL statement failed: storage is full' : 'SQL statement failed', {
+      cause,
+    });
     this.name = 'DatabaseError';
     this.isStorageFull = isStorageFull;
   }

@@ -69,7 +69,9 @@ export async function countEntries(
   const [row] = await transaction
     .select({ entryCount: count() })
     .from(entries)
-    .where(and(eq(entries.isHidden, false), isCycleIncluded ? undefined : ne(entries.type, 'cycle')));
+    .where(
+      and(eq(entries.isHidden, false), isCycleIncluded ? undefined : ne(entries.type, 'cycle')),
+    );
   return row?.entryCount ?? 0;
 }
 

@@ -1,0 +1,6 @@
+import { useServices } from '../context/ServicesContext';
+import { useStoreValue } from './useStoreValue';
+
+export function useIsOnline(): boolean {
+  return useStoreValue(useServices().networkStatus);
+}

@@ -1,0 +1,29 @@
+import { createCoreServices } from '../src/bootstrap/createCoreServices';
+import { createExpoSqlExecutor } from '../src/db/createExpoSqlExecutor';
+import { createDatabase } from '../src/db/database';
+import { createStore, type Store } from '../src/domain/createStore';
+import type { Services } from '../src/usecases/services';
+import { AdjustableClock } from './fakes/AdjustableClock';
+import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
+import { SqlFaultInjector } from './fakes/SqlFaultInjector';
+
+/** The services with the concrete types of their fakes, which the dev panel controls. */
+export interface DevServices extends Services {
+  clock: AdjustableClock;
+  dateTimePicker: FakeDateTimePicker;
+  networkStatus: Store<boolean>;
+  sqlFaults: SqlFaultInjector;
+}
+
+export function createDevServices(): DevServices {
+  // A separate file, so that demo data never mixes with a real log on the same phone.
+  const sqlFaults = new SqlFaultInjector(createExpoSqlExecutor('tessera-dev.db'));
+  return {
+    ...createCoreServices(),
+    sqlFaults,
+    database: createDatabase(sqlFaults.executeSql),
+    clock: new AdjustableClock(),
+    dateTimePicker: new FakeDateTimePicker(),
+    networkStatus: createStore(true),
+  };
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AppText, Chip, ListGroup, Section } from '../../src/components/ui';
+import { useInvalidateLog } from '../../src/hooks/useLogQuery';
+import { SPACING } from '../../src/theme';
+import type { DevServices } from '../createDevServices';
+import { SQL_FAULTS } from '../fakes/SqlFaultInjector';
+import { StoreChoice, StoreSwitch } from './controls';
+
+export function DevPanel({ services }: { services: DevServices }): ReactNode {
+  const invalidateLog = useInvalidateLog();
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <AppText variant="heading">Dev panel</AppText>
+      <Section title="Device">
+        <ListGroup>
+          <StoreSwitch label="Online" store={services.networkStatus} testID="dev.online" />
+        </ListGroup>
+        <StoreChoice
+          label="Database fault"
+          store={services.sqlFaults.fault}
+          options={SQL_FAULTS}
+          testID="dev.sqlFault"
+        />
+        <Chip label="Read the log again" onPress={invalidateLog} testID="dev.invalidate" />
+      </Section>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACING.md, padding: SPACING.lg } });

@@ -1,0 +1,55 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getInitialURL, parse as parseUrl } from 'expo-linking';
+import { entries } from '../src/db/schema/entries';
+import { vitalSamples } from '../src/db/schema/vitals';
+import { startApp } from '../src/usecases/startApp';
+import type { DevServices } from './createDevServices';
+import { generateLog } from './demo/generateLog';
+import { storeRecords } from './demo/storeRecords';
+
+/** The number of generated days in each scenario. */
+export const SCENARIO_DAY_COUNTS = { empty: 0, week: 9, demo: 120, year: 365 };
+export type Scenario = keyof typeof SCENARIO_DAY_COUNTS;
+
+const DEMO_SEED = 7;
+const GLUCOSE_DAY_COUNT = 14;
+const URL_SCENARIO_KEY = 'tessera.dev.urlScenario';
+const CLOCK_SHIFT_KEY = 'tessera.dev.clockShiftMs';
+
+export async function shiftClock(services: DevServices, shiftMs: number): Promise<void> {
+  services.clock.shiftMs = shiftMs;
+  await AsyncStorage.setItem(CLOCK_SHIFT_KEY, String(shiftMs));
+}
+
+export async function resetToFirstRun(services: DevServices): Promise<void> {
+  await services.database.runTransaction(async (transaction) => {
+    await transaction.delete(entries);
+    await transaction.delete(vitalSamples);
+  });
+  await services.settingsStore.reset();
+}
+
+/** Replaces everything stored with an onboarded log. */
+export async function loadScenario(services: DevServices, scenario: Scenario): Promise<void> {
+  await resetToFirstRun(services);
+  const days = generateLog({
+    seed: DEMO_SEED,
+    clock: services.clock,
+    dayCount: SCENARIO_DAY_COUNTS[scenario],
+    glucoseDayCount: GLUCOSE_DAY_COUNT,
+  });
+  await storeRecords(services.database, days);
+  await services.settingsStore.update({ onboarded: true, cycleEnabled: true });
+}
+
+/** Loads the URL's `scenario` unless it was the last one loaded, so a reload keeps the data. */
+export async function restoreDevState(services: DevServices): Promise<void> {
+  services.clock.shiftMs = Number(await AsyncStorage.getItem(CLOCK_SHIFT_KEY));
+  const url = await getInitialURL();
+  const scenario = url && parseUrl(url).queryParams?.scenario;
+  if (typeof scenario !== 'string' || !(scenario in SCENARIO_DAY_COUNTS)) return;
+  if (scenario === (await AsyncStorage.getItem(URL_SCENARIO_KEY))) return;
+  await startApp(services);
+  await loadScenario(services, scenario as Scenario);
+  await AsyncStorage.setItem(URL_SCENARIO_KEY, scenario);
+}

@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { deviceClock } from '../services/clock';
+import { readDeviceLocale } from '../services/deviceLocale';
+import { deviceExternalApps } from '../services/externalApps';
+import { createSettingsStore } from '../services/settingsStore';
+import { createJobRunner } from '../usecases/jobRunner';
+import type { Services } from '../usecases/services';
+
+type CoreServices = Pick<
+  Services,
+  'settingsStore' | 'jobRunner' | 'clock' | 'generateId' | 'locale' | 'externalApps'
+>;
+
+/** The device services whose libraries are not specific to Android. */
+export function createCoreServices(): CoreServices {
+  return {
+    settingsStore: createSettingsStore(AsyncStorage),
+    jobRunner: createJobRunner(),
+    clock: deviceClock,
+    generateId: randomUUID,
+    locale: readDeviceLocale(),
+    externalApps: deviceExternalApps,
+  };
+}

@@ -2,9 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getInitialURL, parse as parseUrl } from 'expo-linking';
 import { entries } from '../src/db/schema/entries';
 import { vitalSamples } from '../src/db/schema/vitals';
+import { resolveWallClockTime } from '../src/domain/dates/zonedTime';
 import { startApp } from '../src/usecases/startApp';
 import type { DevServices } from './createDevServices';
+import { convertPersonLog } from './demo/convertPersonLog';
 import { generateLog } from './demo/generateLog';
+import type { PersonLog } from './demo/parseDailyCsv';
 import { storeRecords } from './demo/storeRecords';
 
 /** The number of generated days in each scenario. */
@@ -13,6 +16,7 @@ export type Scenario = keyof typeof SCENARIO_DAY_COUNTS;
 
 const DEMO_SEED = 7;
 const GLUCOSE_DAY_COUNT = 14;
+const EVENING_MINUTE = 21 * 60;
 const URL_SCENARIO_KEY = 'tessera.dev.urlScenario';
 const CLOCK_SHIFT_KEY = 'tessera.dev.clockShiftMs';
 
@@ -40,6 +44,20 @@ export async function loadScenario(services: DevServices, scenario: Scenario): P
   });
   await storeRecords(services.database, days);
   await services.settingsStore.update({ onboarded: true, cycleEnabled: true });
+}
+
+/** Replaces everything stored with one person's log, and moves the clock to its last evening. */
+export async function loadPerson(services: DevServices, log: PersonLog): Promise<void> {
+  const { getOffsetMinutes } = services.clock;
+  await resetToFirstRun(services);
+  await storeRecords(services.database, convertPersonLog(log, getOffsetMinutes));
+  const lastEvening = resolveWallClockTime(
+    log.dates.at(-1) ?? '',
+    EVENING_MINUTE,
+    getOffsetMinutes,
+  );
+  await shiftClock(services, Date.parse(lastEvening.instant) - Date.now());
+  await services.settingsStore.update({ onboarded: true });
 }
 
 /** Loads the URL's `scenario` unless it was the last one loaded, so a reload keeps the data. */

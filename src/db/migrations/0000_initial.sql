@@ -1,3 +1,10 @@
+CREATE TABLE `cycle_reviews` (
+	`start_date` text PRIMARY KEY NOT NULL,
+	`length_days` integer NOT NULL,
+	`decision` text NOT NULL,
+	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `activities` (
 	`entry_id` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,

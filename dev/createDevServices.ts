@@ -5,6 +5,12 @@ import { createStore, type Store } from '../src/domain/createStore';
 import type { Services } from '../src/usecases/services';
 import { AdjustableClock } from './fakes/AdjustableClock';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
+import { FakeDeviceLock } from './fakes/FakeDeviceLock';
+import { FakeFileSharer } from './fakes/FakeFileSharer';
+import { FakeFileStore } from './fakes/FakeFileStore';
+import { FakePdfPrinter } from './fakes/FakePdfPrinter';
+import { FakeReminderScheduler } from './fakes/FakeReminderScheduler';
+import { FakeSystemTheme } from './fakes/FakeSystemTheme';
 import { SqlFaultInjector } from './fakes/SqlFaultInjector';
 
 /** The services with the concrete types of their fakes, which the dev panel controls. */
@@ -13,6 +19,12 @@ export interface DevServices extends Services {
   dateTimePicker: FakeDateTimePicker;
   networkStatus: Store<boolean>;
   sqlFaults: SqlFaultInjector;
+  fileStore: FakeFileStore;
+  fileSharer: FakeFileSharer;
+  deviceLock: FakeDeviceLock;
+  reminderScheduler: FakeReminderScheduler;
+  pdfPrinter: FakePdfPrinter;
+  systemTheme: FakeSystemTheme;
 }
 
 export function createDevServices(): DevServices {
@@ -25,5 +37,11 @@ export function createDevServices(): DevServices {
     clock: new AdjustableClock(),
     dateTimePicker: new FakeDateTimePicker(),
     networkStatus: createStore(true),
+    fileStore: new FakeFileStore(),
+    fileSharer: new FakeFileSharer(),
+    deviceLock: new FakeDeviceLock(),
+    reminderScheduler: new FakeReminderScheduler(),
+    pdfPrinter: new FakePdfPrinter(),
+    systemTheme: new FakeSystemTheme(),
   };
 }

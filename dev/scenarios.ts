@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getInitialURL, parse as parseUrl } from 'expo-linking';
-import { entries } from '../src/db/schema/entries';
-import { vitalSamples } from '../src/db/schema/vitals';
+import { clearAllTables } from '../src/db/queries/clearAllTables';
 import { resolveWallClockTime } from '../src/domain/dates/zonedTime';
 import { startApp } from '../src/usecases/startApp';
 import type { DevServices } from './createDevServices';
@@ -26,10 +25,7 @@ export async function shiftClock(services: DevServices, shiftMs: number): Promis
 }
 
 export async function resetToFirstRun(services: DevServices): Promise<void> {
-  await services.database.runTransaction(async (transaction) => {
-    await transaction.delete(entries);
-    await transaction.delete(vitalSamples);
-  });
+  await services.database.runTransaction(clearAllTables);
   await services.settingsStore.reset();
 }
 

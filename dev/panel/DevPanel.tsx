@@ -6,15 +6,28 @@ import { SPACING } from '../../src/theme';
 import type { DevServices } from '../createDevServices';
 import { SQL_FAULTS } from '../fakes/SqlFaultInjector';
 import { StoreChoice, StoreSwitch } from './controls';
+import { LockAndReminderSection } from './LockAndReminderSection';
+import { LogSection } from './LogSection';
 
-export function DevPanel({ services }: { services: DevServices }): ReactNode {
+interface DevPanelProps {
+  services: DevServices;
+  onLogReplaced: () => void;
+}
+
+export function DevPanel({ services, onLogReplaced }: DevPanelProps): ReactNode {
   const invalidateLog = useInvalidateLog();
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <AppText variant="heading">Dev panel</AppText>
+      <LogSection services={services} onLogReplaced={onLogReplaced} />
       <Section title="Device">
         <ListGroup>
           <StoreSwitch label="Online" store={services.networkStatus} testID="dev.online" />
+          <StoreSwitch
+            label="Storage full"
+            store={services.fileStore.isStorageFull}
+            testID="dev.storageFull"
+          />
         </ListGroup>
         <StoreChoice
           label="Database fault"
@@ -24,6 +37,7 @@ export function DevPanel({ services }: { services: DevServices }): ReactNode {
         />
         <Chip label="Read the log again" onPress={invalidateLog} testID="dev.invalidate" />
       </Section>
+      <LockAndReminderSection services={services} />
     </ScrollView>
   );
 }

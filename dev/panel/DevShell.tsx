@@ -7,6 +7,7 @@ import type { DevServices } from '../createDevServices';
 import { restoreDevState } from '../scenarios';
 import { DevPanel } from './DevPanel';
 import { PickerDialog } from './PickerDialog';
+import { ShareDialog } from './ShareDialog';
 
 /** The width from which public/index.html shows the phone frame. */
 const DESKTOP_MIN_WIDTH = 900;
@@ -21,6 +22,8 @@ export function DevShell({ services, children }: DevShellProps): ReactNode {
   const styles = useStyles(createStyles);
   const isDesktop = useWindowDimensions().width >= DESKTOP_MIN_WIDTH;
   const [isReady, setIsReady] = useState(false);
+  // A new key restarts the app, as a launch with another log would.
+  const [appKey, setAppKey] = useState(0);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
 
   useEffect(() => {
@@ -33,10 +36,12 @@ export function DevShell({ services, children }: DevShellProps): ReactNode {
   if (!isReady) return null;
   return (
     <SafeAreaProvider>
-      <View style={[styles.app, isDesktop && styles.rounded]}>{children}</View>
+      <View key={appKey} style={[styles.app, isDesktop && styles.rounded]}>
+        {children}
+      </View>
       {(isDesktop || isPanelOpen) && (
         <SafeAreaView style={[styles.panel, isDesktop && [styles.dockedPanel, styles.rounded]]}>
-          <DevPanel services={services} />
+          <DevPanel services={services} onLogReplaced={() => setAppKey(appKey + 1)} />
         </SafeAreaView>
       )}
       {!isDesktop && (
@@ -47,6 +52,7 @@ export function DevShell({ services, children }: DevShellProps): ReactNode {
           style={styles.handle}
         />
       )}
+      <ShareDialog fileSharer={services.fileSharer} fileStore={services.fileStore} />
       <PickerDialog picker={services.dateTimePicker} />
     </SafeAreaProvider>
   );

@@ -3,13 +3,14 @@ import { randomUUID } from 'expo-crypto';
 import { deviceClock } from '../services/clock';
 import { readDeviceLocale } from '../services/deviceLocale';
 import { deviceExternalApps } from '../services/externalApps';
+import { deviceFilePicker } from '../services/filePicker';
 import { createSettingsStore } from '../services/settingsStore';
 import { createJobRunner } from '../usecases/jobRunner';
 import type { Services } from '../usecases/services';
 
 type CoreServices = Pick<
   Services,
-  'settingsStore' | 'jobRunner' | 'clock' | 'generateId' | 'locale' | 'externalApps'
+  'settingsStore' | 'jobRunner' | 'clock' | 'generateId' | 'locale' | 'externalApps' | 'filePicker'
 >;
 
 /** The device services whose libraries are not specific to Android. */
@@ -21,5 +22,6 @@ export function createCoreServices(): CoreServices {
     generateId: randomUUID,
     locale: readDeviceLocale(),
     externalApps: deviceExternalApps,
+    filePicker: deviceFilePicker,
   };
 }

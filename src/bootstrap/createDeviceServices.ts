@@ -1,7 +1,13 @@
 import { createExpoSqlExecutor } from '../db/createExpoSqlExecutor';
 import { createDatabase } from '../db/database';
 import { createDeviceDateTimePicker } from '../services/dateTimePicker';
+import { androidDeviceLock } from '../services/deviceLock';
+import { deviceFileSharer } from '../services/fileSharer';
+import { deviceFileStore } from '../services/fileStore';
 import { createDeviceNetworkStatus } from '../services/networkStatus';
+import { devicePdfPrinter } from '../services/pdfPrinter';
+import { createDeviceReminderScheduler } from '../services/reminderScheduler';
+import { deviceSystemTheme } from '../services/systemTheme';
 import type { Services } from '../usecases/services';
 import { createCoreServices } from './createCoreServices';
 
@@ -12,5 +18,11 @@ export function createDeviceServices(): Services {
     database: createDatabase(createExpoSqlExecutor('tessera.db')),
     dateTimePicker: createDeviceDateTimePicker(coreServices.locale),
     networkStatus: createDeviceNetworkStatus(),
+    fileStore: deviceFileStore,
+    fileSharer: deviceFileSharer,
+    deviceLock: androidDeviceLock,
+    reminderScheduler: createDeviceReminderScheduler(),
+    pdfPrinter: devicePdfPrinter,
+    systemTheme: deviceSystemTheme,
   };
 }

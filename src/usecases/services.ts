@@ -2,9 +2,16 @@ import type { Database } from '../db/database';
 import type { DeviceLocale } from '../domain/locale';
 import type { Clock } from '../services/clock';
 import type { DateTimePicker } from '../services/dateTimePicker';
+import type { DeviceLock } from '../services/deviceLock';
 import type { ExternalApps } from '../services/externalApps';
+import type { FilePicker } from '../services/filePicker';
+import type { FileSharer } from '../services/fileSharer';
+import type { FileStore } from '../services/fileStore';
 import type { NetworkStatus } from '../services/networkStatus';
+import type { PdfPrinter } from '../services/pdfPrinter';
+import type { ReminderScheduler } from '../services/reminderScheduler';
 import type { SettingsStore } from '../services/settingsStore';
+import type { SystemTheme } from '../services/systemTheme';
 import type { JobRunner } from './jobRunner';
 
 /** Everything outside the app's own code. An entry point supplies it; a use case `Pick`s from it. */
@@ -18,4 +25,11 @@ export interface Services {
   dateTimePicker: DateTimePicker;
   networkStatus: NetworkStatus;
   externalApps: ExternalApps;
+  fileStore: FileStore;
+  fileSharer: FileSharer;
+  filePicker: FilePicker;
+  deviceLock: DeviceLock;
+  reminderScheduler: ReminderScheduler;
+  pdfPrinter: PdfPrinter;
+  systemTheme: SystemTheme;
 }

@@ -4,4 +4,6 @@ import type { Services } from './services';
 export async function startApp(services: Services): Promise<void> {
   await services.settingsStore.load();
   await services.database.open();
+  // Shared files outlive the share sheet, so a launch removes them. The next one retries a failure.
+  await services.fileStore.deleteTemporaryFiles().catch(() => undefined);
 }

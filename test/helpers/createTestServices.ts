@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Database as SqlJsConnection } from 'sql.js';
 import { FakeDateTimePicker } from '../../dev/fakes/FakeDateTimePicker';
+import { FakeDeviceLock } from '../../dev/fakes/FakeDeviceLock';
+import { FakeFileSharer } from '../../dev/fakes/FakeFileSharer';
+import { FakeFileStore } from '../../dev/fakes/FakeFileStore';
+import { FakePdfPrinter } from '../../dev/fakes/FakePdfPrinter';
+import { FakeReminderScheduler } from '../../dev/fakes/FakeReminderScheduler';
+import { FakeSystemTheme } from '../../dev/fakes/FakeSystemTheme';
 import { SqlFaultInjector } from '../../dev/fakes/SqlFaultInjector';
 import { createDatabase } from '../../src/db/database';
 import { createStore, type Store } from '../../src/domain/createStore';
@@ -11,6 +17,7 @@ import type { Services } from '../../src/usecases/services';
 import { createSqlJsExecutor } from './createSqlJsExecutor';
 import { FakeClock } from './FakeClock';
 import { FakeExternalApps } from './FakeExternalApps';
+import { FakeFilePicker } from './FakeFilePicker';
 import { FakeKeyValueStorage } from './FakeKeyValueStorage';
 import { TEST_LOCALE } from './testLocale';
 
@@ -22,6 +29,13 @@ export interface TestServices extends Services {
   keyValueStorage: FakeKeyValueStorage;
   sqlFaults: SqlFaultInjector;
   sqlConnection: SqlJsConnection;
+  fileStore: FakeFileStore;
+  fileSharer: FakeFileSharer;
+  deviceLock: FakeDeviceLock;
+  reminderScheduler: FakeReminderScheduler;
+  pdfPrinter: FakePdfPrinter;
+  systemTheme: FakeSystemTheme;
+  filePicker: FakeFilePicker;
 }
 
 export interface TestServicesOptions {
@@ -43,6 +57,7 @@ export async function createTestServices(options: TestServicesOptions = {}): Pro
   const keyValueStorage = new FakeKeyValueStorage();
   const settingsStore = createSettingsStore(keyValueStorage);
   await settingsStore.update({ onboarded: true, ...options.settings });
+  const fileStore = new FakeFileStore();
   const clock = new FakeClock(options.now, options.timeZone);
 
   return {
@@ -58,5 +73,12 @@ export async function createTestServices(options: TestServicesOptions = {}): Pro
     dateTimePicker: new FakeDateTimePicker(),
     networkStatus: createStore(true),
     externalApps: new FakeExternalApps(),
+    fileStore,
+    filePicker: new FakeFilePicker(fileStore),
+    fileSharer: new FakeFileSharer(),
+    deviceLock: new FakeDeviceLock(),
+    reminderScheduler: new FakeReminderScheduler(),
+    pdfPrinter: new FakePdfPrinter(),
+    systemTheme: new FakeSystemTheme(),
   };
 }

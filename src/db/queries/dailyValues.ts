@@ -1,5 +1,6 @@
-import { and, between, eq, inArray, lt, sql } from 'drizzle-orm';
-import type { DateRange, LocalDate } from '../../domain/dates/localDate';
+import { and, between, eq, inArray, lt, ne, or, sql } from 'drizzle-orm';
+import { addDays, type DateRange, type LocalDate } from '../../domain/dates/localDate';
+import type { Entry } from '../../domain/entries/entry';
 import { SUBSTANCE_KINDS, type SubstanceKind } from '../../domain/entries/substances';
 import type { DailyVital } from '../../domain/metrics/buildDailyValues';
 import { getMetric, getSubstanceMetricId, type MetricId } from '../../domain/metrics/metric';
@@ -7,11 +8,34 @@ import { VITAL_METRICS } from '../../domain/vitals/vitalSample';
 import type { Transaction } from '../database';
 import { entries, substances } from '../schema/entries';
 import { vitalSamples } from '../schema/vitals';
+import { selectEntries } from './entries';
 
 /** A literal, because SQLite matches a partial index only against the same expression. */
 export const IS_TYPED_VITAL_SAMPLE = sql`${vitalSamples.source} <> 'import'`;
 
 const SUMMED_VITALS = VITAL_METRICS.filter((metric) => getMetric(metric).aggregation === 'sum');
+
+/**
+ * Returns the visible entries of range, and the sleep and activity of the adjacent days: a night's
+ * fragments, or two copies of a workout, can lie on both sides of midnight.
+ */
+export function listEntriesToAggregate(
+  transaction: Transaction,
+  { startDate, endDate }: DateRange,
+  { isCycleIncluded }: { isCycleIncluded: boolean },
+): Promise<Entry[]> {
+  return selectEntries(transaction, {
+    where: and(
+      between(entries.localDate, addDays(startDate, -1), addDays(endDate, 1)),
+      or(
+        between(entries.localDate, startDate, endDate),
+        inArray(entries.type, ['sleep', 'activity']),
+      ),
+      eq(entries.isHidden, false),
+      isCycleIncluded ? undefined : ne(entries.type, 'cycle'),
+    ),
+  });
+}
 
 /** Returns each vital's daily sum or mean, as its metric declares. */
 export function listDailyVitals(transaction: Transaction, range: DateRange): Promise<DailyVital[]> {

@@ -1,3 +1,5 @@
+import type { CycleHistory } from '../cycle/cycleHistory';
+import { getCycleStatus } from '../cycle/cycleStatus';
 import { listDates, type DateRange, type LocalDate } from '../dates/localDate';
 import { filterEntriesByType, type Entry } from '../entries/entry';
 import { isUserEntered } from '../recordSource';
@@ -25,8 +27,7 @@ export interface DailyValuesInput {
   typedVitalDates?: readonly LocalDate[];
   /** The substance and activity totals that have a record before the range. */
   previouslyLoggedIds?: readonly MetricId[];
-  /** The cycle phase of each date on which it is known. */
-  phasesByDate?: ReadonlyMap<LocalDate, string>;
+  cycleHistory?: CycleHistory;
 }
 
 type ZeroRule = NonNullable<MetricDefinition['zeroOn']>;
@@ -34,7 +35,8 @@ type ZeroRule = NonNullable<MetricDefinition['zeroOn']>;
 /** Returns, for each rule, the indexes of the dates on which a missing record means 0. */
 function listZeroIndexes(
   dates: readonly LocalDate[],
-  { entries, typedVitalDates, phasesByDate }: DailyValuesInput,
+  { entries, typedVitalDates }: DailyValuesInput,
+  phaseDates: ReadonlySet<LocalDate>,
 ): Record<ZeroRule, number[]> {
   const userEnteredDates = new Set(typedVitalDates);
   const mealDates = new Set<LocalDate>();
@@ -52,13 +54,13 @@ function listZeroIndexes(
     userEnteredDay: userEnteredIndexes,
     mealDay: listIndexes(mealDates),
     moodDay: listIndexes(moodDates),
-    phaseDay: listIndexes(new Set(phasesByDate?.keys())),
+    phaseDay: listIndexes(phaseDates),
   };
 }
 
 /** Aggregates a log into one value per metric and day, for every screen, export and AI request. */
 export function buildDailyValues(input: DailyValuesInput): DailyValues {
-  const { entries, dailyVitals = [], previouslyLoggedIds = [], phasesByDate } = input;
+  const { entries, dailyVitals = [], previouslyLoggedIds = [], cycleHistory = [] } = input;
   const dates = listDates(input.range);
   const aggregator = new DailyAggregator(dates);
 
@@ -69,9 +71,16 @@ export function buildDailyValues(input: DailyValuesInput): DailyValues {
     observeSleep(date, sleep, aggregator),
   );
   for (const vital of dailyVitals) aggregator.addValue(vital.metric, vital.localDate, vital.value);
-  phasesByDate?.forEach((phase, date) => aggregator.addNames('phase', date, [phase]));
+  const phaseDates = new Set<LocalDate>();
+  for (const date of dates) {
+    const status = getCycleStatus(cycleHistory, date);
+    // The phase of a late day is unknown until the cycle completes.
+    if (!status || status.lateDayCount > 0) continue;
+    aggregator.addValue(`phase.${status.phase}`, date, 1);
+    phaseDates.add(date);
+  }
 
-  const zeroIndexes = listZeroIndexes(dates, input);
+  const zeroIndexes = listZeroIndexes(dates, input, phaseDates);
   const series: DailyValues['series'] = {};
   for (const { metric, values } of aggregator.listSeries()) {
     const startsInRange =

@@ -3,8 +3,13 @@ import { normalizeLabel } from '../text/labels';
 
 // The singular is also the food's label, so it has to be a word that people use.
 pluralize.addUncountableRule(/ous$/i);
-pluralize.addUncountableRule(/\b(chips|crisps|fries|greens|grits|leftovers|molasses|nachos|oats)$/i);
-pluralize.addSingularRule(/(brownie|blondie|brioche|ganache|mousse|quiche|toastie|veggie)s$/i, '$1');
+pluralize.addUncountableRule(
+  /\b(chips|crisps|fries|greens|grits|leftovers|molasses|nachos|oats)$/i,
+);
+pluralize.addSingularRule(
+  /(brownie|blondie|brioche|ganache|mousse|quiche|toastie|veggie)s$/i,
+  '$1',
+);
 pluralize.addSingularRule(/\b(chill?i)e?s$/i, '$1');
 
 /** Returns the key under which the spellings, the singular and the plural of a food are equal. */

@@ -93,6 +93,41 @@ CREATE TABLE `weights` (
 	FOREIGN KEY (`entry_id`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `orphaned_annotations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`data_origin` text,
+	`start_at` text NOT NULL,
+	`end_at` text,
+	`local_date` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`is_hidden` integer NOT NULL,
+	`quality` integer
+);
+--> statement-breakpoint
+CREATE TABLE `record_links` (
+	`record_id` text PRIMARY KEY NOT NULL,
+	`copy_id` text NOT NULL,
+	`local_date` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `record_links_by_copy` ON `record_links` (`copy_id`);--> statement-breakpoint
+CREATE INDEX `record_links_by_date` ON `record_links` (`local_date`);--> statement-breakpoint
+CREATE TABLE `skipped_records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`reason` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sync_states` (
+	`type` text PRIMARY KEY NOT NULL,
+	`changes_token` text NOT NULL,
+	`synced_date` text NOT NULL,
+	`earliest_date` text NOT NULL,
+	`unread_start_date` text,
+	`unread_end_date` text
+);
+--> statement-breakpoint
 CREATE TABLE `vital_samples` (
 	`id` text PRIMARY KEY NOT NULL,
 	`metric` text NOT NULL,

@@ -2,6 +2,20 @@ import type { ExpoConfig } from 'expo/config';
 
 const DARK_BACKGROUND = '#0A0B0D';
 const LIGHT_BACKGROUND = '#F4F6F8';
+const HEALTH_READ_PERMISSIONS = [
+  'SLEEP',
+  'STEPS',
+  'EXERCISE',
+  'WEIGHT',
+  'MENSTRUATION',
+  'HEART_RATE_VARIABILITY',
+  'RESTING_HEART_RATE',
+  'OXYGEN_SATURATION',
+  'BODY_TEMPERATURE',
+  'HYDRATION',
+  'BLOOD_GLUCOSE',
+  'HEALTH_DATA_HISTORY',
+].map((name) => `android.permission.health.READ_${name}`);
 
 const config: ExpoConfig = {
   name: 'Tessera',
@@ -16,6 +30,7 @@ const config: ExpoConfig = {
   android: {
     package: 'app.tessera.health',
     allowBackup: false,
+    permissions: HEALTH_READ_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-foreground.png',
       monochromeImage: './assets/adaptive-monochrome.png',
@@ -37,6 +52,7 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#00A5BD' }],
     ['expo-camera', { barcodeScannerEnabled: false }],
+    'react-native-health-connect',
     './plugins/withBackupDisabled',
     './plugins/withUnusedPermissionsBlocked',
     './plugins/withTelemetryDisabled',

@@ -3,6 +3,7 @@ import { createExpoSqlExecutor } from '../src/db/createExpoSqlExecutor';
 import { createDatabase } from '../src/db/database';
 import { createStore, type Store } from '../src/domain/createStore';
 import type { Services } from '../src/usecases/services';
+import { FakeHealthHub } from '../test/FakeHealthHub';
 import { AdjustableClock } from './fakes/AdjustableClock';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { FakeDeviceLock } from './fakes/FakeDeviceLock';
@@ -25,16 +26,18 @@ export interface DevServices extends Services {
   reminderScheduler: FakeReminderScheduler;
   pdfPrinter: FakePdfPrinter;
   systemTheme: FakeSystemTheme;
+  healthHub: FakeHealthHub;
 }
 
 export function createDevServices(): DevServices {
   // A separate file, so that demo data never mixes with a real log on the same phone.
   const sqlFaults = new SqlFaultInjector(createExpoSqlExecutor('tessera-dev.db'));
+  const clock = new AdjustableClock();
   return {
     ...createCoreServices(),
     sqlFaults,
     database: createDatabase(sqlFaults.executeSql),
-    clock: new AdjustableClock(),
+    clock,
     dateTimePicker: new FakeDateTimePicker(),
     networkStatus: createStore(true),
     fileStore: new FakeFileStore(),
@@ -43,5 +46,6 @@ export function createDevServices(): DevServices {
     reminderScheduler: new FakeReminderScheduler(),
     pdfPrinter: new FakePdfPrinter(),
     systemTheme: new FakeSystemTheme(),
+    healthHub: new FakeHealthHub(clock),
   };
 }

@@ -6,7 +6,13 @@ import { join } from 'node:path';
 const OUTPUT_DIRECTORY = 'dist';
 const MAX_BYTECODE_BYTES = 8_000_000;
 const TOOLING_MODULE_PATTERN = /^\/(dev|test|bench|scripts)\/|^\/(src|app)\/.*\.test\./;
-const EXPECTED_FONTS = ['Ionicons', 'SpaceGrotesk_500Medium', 'SpaceGrotesk_700Bold'];
+const EXPECTED_FONTS = [
+  'Ionicons',
+  'SpaceGrotesk_500Medium',
+  'SpaceGrotesk_700Bold',
+  // Never loaded: every expo-router navigator imports it through the native tabs module.
+  'MaterialSymbols_400Regular',
+];
 
 function readJson<Content>(path: string): Content {
   return JSON.parse(readFileSync(path, 'utf8'));

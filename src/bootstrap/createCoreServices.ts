@@ -5,12 +5,20 @@ import { readDeviceLocale } from '../services/deviceLocale';
 import { deviceExternalApps } from '../services/externalApps';
 import { deviceFilePicker } from '../services/filePicker';
 import { createSettingsStore } from '../services/settingsStore';
+import { createSyncRunner } from '../usecases/health/syncRunner';
 import { createJobRunner } from '../usecases/jobRunner';
 import type { Services } from '../usecases/services';
 
 type CoreServices = Pick<
   Services,
-  'settingsStore' | 'jobRunner' | 'clock' | 'generateId' | 'locale' | 'externalApps' | 'filePicker'
+  | 'settingsStore'
+  | 'jobRunner'
+  | 'clock'
+  | 'generateId'
+  | 'locale'
+  | 'externalApps'
+  | 'filePicker'
+  | 'syncRunner'
 >;
 
 /** The device services whose libraries are not specific to Android. */
@@ -23,5 +31,6 @@ export function createCoreServices(): CoreServices {
     locale: readDeviceLocale(),
     externalApps: deviceExternalApps,
     filePicker: deviceFilePicker,
+    syncRunner: createSyncRunner(),
   };
 }

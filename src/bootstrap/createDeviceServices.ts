@@ -4,6 +4,7 @@ import { createDeviceDateTimePicker } from '../services/dateTimePicker';
 import { androidDeviceLock } from '../services/deviceLock';
 import { deviceFileSharer } from '../services/fileSharer';
 import { deviceFileStore } from '../services/fileStore';
+import { createDeviceHealthHub } from '../services/healthHub/createDeviceHealthHub';
 import { createDeviceNetworkStatus } from '../services/networkStatus';
 import { devicePdfPrinter } from '../services/pdfPrinter';
 import { createDeviceReminderScheduler } from '../services/reminderScheduler';
@@ -24,5 +25,6 @@ export function createDeviceServices(): Services {
     reminderScheduler: createDeviceReminderScheduler(),
     pdfPrinter: devicePdfPrinter,
     systemTheme: deviceSystemTheme,
+    healthHub: createDeviceHealthHub(),
   };
 }

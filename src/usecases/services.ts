@@ -7,11 +7,13 @@ import type { ExternalApps } from '../services/externalApps';
 import type { FilePicker } from '../services/filePicker';
 import type { FileSharer } from '../services/fileSharer';
 import type { FileStore } from '../services/fileStore';
+import type { HealthHub } from '../services/healthHub/healthHub';
 import type { NetworkStatus } from '../services/networkStatus';
 import type { PdfPrinter } from '../services/pdfPrinter';
 import type { ReminderScheduler } from '../services/reminderScheduler';
 import type { SettingsStore } from '../services/settingsStore';
 import type { SystemTheme } from '../services/systemTheme';
+import type { SyncRunner } from './health/syncRunner';
 import type { JobRunner } from './jobRunner';
 
 /** Everything outside the app's own code. An entry point supplies it; a use case `Pick`s from it. */
@@ -32,4 +34,6 @@ export interface Services {
   reminderScheduler: ReminderScheduler;
   pdfPrinter: PdfPrinter;
   systemTheme: SystemTheme;
+  healthHub: HealthHub;
+  syncRunner: SyncRunner;
 }

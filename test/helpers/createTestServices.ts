@@ -12,8 +12,10 @@ import { createDatabase } from '../../src/db/database';
 import { createStore, type Store } from '../../src/domain/createStore';
 import type { Settings } from '../../src/domain/settings';
 import { createSettingsStore } from '../../src/services/settingsStore';
+import { createSyncRunner } from '../../src/usecases/health/syncRunner';
 import { createJobRunner } from '../../src/usecases/jobRunner';
 import type { Services } from '../../src/usecases/services';
+import { FakeHealthHub } from '../FakeHealthHub';
 import { createSqlJsExecutor } from './createSqlJsExecutor';
 import { FakeClock } from './FakeClock';
 import { FakeExternalApps } from './FakeExternalApps';
@@ -36,6 +38,7 @@ export interface TestServices extends Services {
   pdfPrinter: FakePdfPrinter;
   systemTheme: FakeSystemTheme;
   filePicker: FakeFilePicker;
+  healthHub: FakeHealthHub;
 }
 
 export interface TestServicesOptions {
@@ -80,5 +83,7 @@ export async function createTestServices(options: TestServicesOptions = {}): Pro
     reminderScheduler: new FakeReminderScheduler(),
     pdfPrinter: new FakePdfPrinter(),
     systemTheme: new FakeSystemTheme(),
+    healthHub: new FakeHealthHub(clock),
+    syncRunner: createSyncRunner(),
   };
 }

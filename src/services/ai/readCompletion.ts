@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { AiError, type AiErrorCode } from '../../domain/ai/aiError';
+import type { AiCall } from '../../domain/ai/aiRequest';
+import { AI_RESULT_SCHEMAS, type AiResults } from '../../domain/ai/aiResults';
+
+export interface HttpResponse {
+  status: number;
+  /** Parsed JSON, or the text of any other body. */
+  data: unknown;
+}
+
+const MAX_REFUSAL_LENGTH = 2000;
+
+const errorBodySchema = z.object({
+  error: z.union([z.string().min(1), z.looseObject({ code: z.unknown().optional() })]),
+});
+
+const choiceSchema = z.object({
+  finish_reason: z.string().nullish(),
+  message: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }),
+});
+const completionSchema = z.object({ choices: z.array(choiceSchema) });
+
+interface ProviderError {
+  status: number;
+  /** The whole body, since providers put their codes and messages in different fields. */
+  text: string;
+}
+
+/** Returns null for a success. An error inside HTTP 200 carries its status in `error.code`. */
+function findProviderError({ status, data }: HttpResponse): ProviderError | null {
+  const error = errorBodySchema.safeParse(data).data?.error;
+  const isSuccessStatus = status >= 200 && status < 300;
+  if (isSuccessStatus && error === undefined) return null;
+  const innerStatus = typeof error === 'object' ? Number(error.code) : NaN;
+  return { status: (isSuccessStatus && innerStatus) || status, text: JSON.stringify(data ?? '') };
+}
+
+const CREDIT_PATTERN = /insufficient[_ ](quota|credit|balance|funds)|credit balance/i;
+const KEY_PATTERN = /api[_ -]?key/i;
+const MODERATION_PATTERN = /content[_ ](filter|policy)|moderation/i;
+const IMAGE_PATTERN = /image|vision|multi-?modal/i;
+const CONTEXT_PATTERN = /context[_ ](length|window|size)|too (long|large)|too many tokens/i;
+const MODEL_PATTERN =
+  /model.{0,120}(not[_ ](found|exist|a valid))|(unknown|invalid|no such) model/i;
+
+function classifyProviderError({ status, text }: ProviderError, call: AiCall): AiErrorCode {
+  // A browser reports a redirect that it did not follow as status 0.
+  if (status === 0 || (status >= 300 && status < 400)) return 'redirected';
+  if (status === 402 || CREDIT_PATTERN.test(text)) return 'creditExhausted';
+  if (status === 429 || status === 503 || status === 529) return 'busy';
+  if (MODERATION_PATTERN.test(text)) return 'refused';
+  if (status === 401 || status === 403 || KEY_PATTERN.test(text)) return 'keyRejected';
+  if (status === 413 || CONTEXT_PATTERN.test(text)) return 'requestTooLarge';
+  if (MODEL_PATTERN.test(text)) return 'modelUnknown';
+  if (call === 'analysePhoto' && IMAGE_PATTERN.test(text)) return 'imagesUnsupported';
+  if (status === 404 && /model/i.test(text)) return 'modelUnknown';
+  return status === 404 || status === 405 ? 'addressInvalid' : 'providerFailed';
+}
+
+/** True if the server may have rejected the request only because of `response_format`. */
+export function isResponseFormatRejected(response: HttpResponse, call: AiCall): boolean {
+  const error = findProviderError(response);
+  if (!error) return false;
+  if (/response_format|json_schema/.test(error.text)) return true;
+  const isBadRequest = error.status === 400 || error.status === 422;
+  return isBadRequest && classifyProviderError(error, call) === 'providerFailed';
+}
+
+/** Skips a reasoning block, and any code fence or prose around the object. */
+function parseJsonObject(content: string): unknown {
+  const answer = content.split('</think>').pop() ?? '';
+  try {
+    return JSON.parse(answer.slice(answer.indexOf('{'), answer.lastIndexOf('}') + 1));
+  } catch {
+    return null;
+  }
+}
+
+/** Returns the result, or null for unparseable output. Throws `AiError` for any other failure. */
+export function readCompletion<Call extends AiCall>(
+  response: HttpResponse,
+  call: Call,
+): AiResults[Call] | null {
+  const error = findProviderError(response);
+  if (error) throw new AiError(classifyProviderError(error, call));
+  if (typeof response.data === 'string' && response.data.trimStart().startsWith('<')) {
+    throw new AiError('addressInvalid');
+  }
+  const choice = completionSchema.safeParse(response.data).data?.choices[0];
+  if (!choice) return null;
+  const { content, refusal } = choice.message;
+  if (refusal) throw new AiError('refused', refusal.slice(0, MAX_REFUSAL_LENGTH));
+  if (choice.finish_reason === 'content_filter') throw new AiError('refused');
+  if (choice.finish_reason === 'length') return null;
+  return AI_RESULT_SCHEMAS[call].safeParse(parseJsonObject(content ?? '')).data ?? null;
+}

@@ -1,3 +1,42 @@
+CREATE TABLE `chat_messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`role` text NOT NULL,
+	`text` text NOT NULL,
+	`status` text NOT NULL,
+	`error_code` text,
+	`refusal` text,
+	`range_start` text,
+	`range_end` text,
+	`has_cycle_data` integer NOT NULL,
+	`has_notes` integer NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `chat_messages_by_time` ON `chat_messages` (`created_at`);--> statement-breakpoint
+CREATE INDEX `chat_messages_by_status` ON `chat_messages` (`status`);--> statement-breakpoint
+CREATE TABLE `insights` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`body` text NOT NULL,
+	`metrics` text NOT NULL,
+	`range_start` text NOT NULL,
+	`range_end` text NOT NULL,
+	`evidence_grade` text NOT NULL,
+	`evidence_day_count` integer,
+	`rating` integer NOT NULL,
+	`has_cycle_data` integer NOT NULL,
+	`created_date` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `muted_topics` (
+	`id` text PRIMARY KEY NOT NULL,
+	`metrics` text NOT NULL,
+	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `cycle_reviews` (
 	`start_date` text PRIMARY KEY NOT NULL,
 	`length_days` integer NOT NULL,

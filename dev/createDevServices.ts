@@ -1,9 +1,12 @@
 import { createCoreServices } from '../src/bootstrap/createCoreServices';
 import { createExpoSqlExecutor } from '../src/db/createExpoSqlExecutor';
 import { createDatabase } from '../src/db/database';
+import type { AiProvider } from '../src/domain/ai/aiProvider';
 import { createStore, type Store } from '../src/domain/createStore';
+import { createHttpAiClient } from '../src/services/ai/httpAiClient';
 import type { Services } from '../src/usecases/services';
 import { FakeHealthHub } from '../test/FakeHealthHub';
+import { createFakeAiClient, FAKE_AI_PROVIDER, type FakeAiClient } from './FakeAiClient';
 import { AdjustableClock } from './fakes/AdjustableClock';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { FakeDeviceLock } from './fakes/FakeDeviceLock';
@@ -11,6 +14,7 @@ import { FakeFileSharer } from './fakes/FakeFileSharer';
 import { FakeFileStore } from './fakes/FakeFileStore';
 import { FakePdfPrinter } from './fakes/FakePdfPrinter';
 import { FakeReminderScheduler } from './fakes/FakeReminderScheduler';
+import { FakeSecretStore } from './fakes/FakeSecretStore';
 import { FakeSystemTheme } from './fakes/FakeSystemTheme';
 import { SqlFaultInjector } from './fakes/SqlFaultInjector';
 
@@ -27,6 +31,9 @@ export interface DevServices extends Services {
   pdfPrinter: FakePdfPrinter;
   systemTheme: FakeSystemTheme;
   healthHub: FakeHealthHub;
+  aiClient: FakeAiClient;
+  bundledAiProvider: Store<AiProvider | null>;
+  secretStore: FakeSecretStore;
 }
 
 export function createDevServices(): DevServices {
@@ -47,5 +54,8 @@ export function createDevServices(): DevServices {
     pdfPrinter: new FakePdfPrinter(),
     systemTheme: new FakeSystemTheme(),
     healthHub: new FakeHealthHub(clock),
+    aiClient: createFakeAiClient({ delayMs: 900, realClient: createHttpAiClient() }),
+    bundledAiProvider: createStore<AiProvider | null>(FAKE_AI_PROVIDER),
+    secretStore: new FakeSecretStore(),
   };
 }

@@ -26,6 +26,7 @@ export async function shiftClock(services: DevServices, shiftMs: number): Promis
 
 export async function resetToFirstRun(services: DevServices): Promise<void> {
   await services.database.runTransaction(clearAllTables);
+  await services.secretStore.deleteAiKey();
   await services.settingsStore.reset();
 }
 

@@ -5,6 +5,7 @@ import { useInvalidateLog } from '../../src/hooks/useLogQuery';
 import { SPACING } from '../../src/theme';
 import type { DevServices } from '../createDevServices';
 import { SQL_FAULTS } from '../fakes/SqlFaultInjector';
+import { AiSection } from './AiSection';
 import { StoreChoice, StoreSwitch } from './controls';
 import { LockAndReminderSection } from './LockAndReminderSection';
 import { LogSection } from './LogSection';
@@ -37,6 +38,7 @@ export function DevPanel({ services, onLogReplaced }: DevPanelProps): ReactNode 
         />
         <Chip label="Read the log again" onPress={invalidateLog} testID="dev.invalidate" />
       </Section>
+      <AiSection services={services} />
       <LockAndReminderSection services={services} />
     </ScrollView>
   );

@@ -1,5 +1,8 @@
 import { createExpoSqlExecutor } from '../db/createExpoSqlExecutor';
 import { createDatabase } from '../db/database';
+import { createStore } from '../domain/createStore';
+import { readBundledAiProvider } from '../services/ai/bundledAiProvider';
+import { createHttpAiClient } from '../services/ai/httpAiClient';
 import { createDeviceDateTimePicker } from '../services/dateTimePicker';
 import { androidDeviceLock } from '../services/deviceLock';
 import { deviceFileSharer } from '../services/fileSharer';
@@ -8,6 +11,7 @@ import { createDeviceHealthHub } from '../services/healthHub/createDeviceHealthH
 import { createDeviceNetworkStatus } from '../services/networkStatus';
 import { devicePdfPrinter } from '../services/pdfPrinter';
 import { createDeviceReminderScheduler } from '../services/reminderScheduler';
+import { deviceSecretStore } from '../services/secretStore';
 import { deviceSystemTheme } from '../services/systemTheme';
 import type { Services } from '../usecases/services';
 import { createCoreServices } from './createCoreServices';
@@ -26,5 +30,8 @@ export function createDeviceServices(): Services {
     pdfPrinter: devicePdfPrinter,
     systemTheme: deviceSystemTheme,
     healthHub: createDeviceHealthHub(),
+    aiClient: createHttpAiClient(),
+    bundledAiProvider: createStore(readBundledAiProvider()),
+    secretStore: deviceSecretStore,
   };
 }

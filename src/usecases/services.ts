@@ -1,5 +1,8 @@
 import type { Database } from '../db/database';
+import type { AiProvider } from '../domain/ai/aiProvider';
+import type { ReadonlyStore } from '../domain/createStore';
 import type { DeviceLocale } from '../domain/locale';
+import type { AiClient } from '../services/ai/aiClient';
 import type { Clock } from '../services/clock';
 import type { DateTimePicker } from '../services/dateTimePicker';
 import type { DeviceLock } from '../services/deviceLock';
@@ -11,6 +14,7 @@ import type { HealthHub } from '../services/healthHub/healthHub';
 import type { NetworkStatus } from '../services/networkStatus';
 import type { PdfPrinter } from '../services/pdfPrinter';
 import type { ReminderScheduler } from '../services/reminderScheduler';
+import type { SecretStore } from '../services/secretStore';
 import type { SettingsStore } from '../services/settingsStore';
 import type { SystemTheme } from '../services/systemTheme';
 import type { SyncRunner } from './health/syncRunner';
@@ -36,4 +40,7 @@ export interface Services {
   systemTheme: SystemTheme;
   healthHub: HealthHub;
   syncRunner: SyncRunner;
+  aiClient: AiClient;
+  bundledAiProvider: ReadonlyStore<AiProvider | null>;
+  secretStore: SecretStore;
 }

@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { Database as SqlJsConnection } from 'sql.js';
+import { createFakeAiClient, FAKE_AI_PROVIDER, type FakeAiClient } from '../../dev/FakeAiClient';
 import { FakeDateTimePicker } from '../../dev/fakes/FakeDateTimePicker';
 import { FakeDeviceLock } from '../../dev/fakes/FakeDeviceLock';
 import { FakeFileSharer } from '../../dev/fakes/FakeFileSharer';
 import { FakeFileStore } from '../../dev/fakes/FakeFileStore';
 import { FakePdfPrinter } from '../../dev/fakes/FakePdfPrinter';
 import { FakeReminderScheduler } from '../../dev/fakes/FakeReminderScheduler';
+import { FakeSecretStore } from '../../dev/fakes/FakeSecretStore';
 import { FakeSystemTheme } from '../../dev/fakes/FakeSystemTheme';
 import { SqlFaultInjector } from '../../dev/fakes/SqlFaultInjector';
 import { createDatabase } from '../../src/db/database';
+import type { AiProvider } from '../../src/domain/ai/aiProvider';
 import { createStore, type Store } from '../../src/domain/createStore';
 import type { Settings } from '../../src/domain/settings';
 import { createSettingsStore } from '../../src/services/settingsStore';
@@ -39,6 +42,9 @@ export interface TestServices extends Services {
   systemTheme: FakeSystemTheme;
   filePicker: FakeFilePicker;
   healthHub: FakeHealthHub;
+  aiClient: FakeAiClient;
+  bundledAiProvider: Store<AiProvider | null>;
+  secretStore: FakeSecretStore;
 }
 
 export interface TestServicesOptions {
@@ -85,5 +91,8 @@ export async function createTestServices(options: TestServicesOptions = {}): Pro
     systemTheme: new FakeSystemTheme(),
     healthHub: new FakeHealthHub(clock),
     syncRunner: createSyncRunner(),
+    aiClient: createFakeAiClient(),
+    bundledAiProvider: createStore<AiProvider | null>(FAKE_AI_PROVIDER),
+    secretStore: new FakeSecretStore(),
   };
 }

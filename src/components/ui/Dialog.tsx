@@ -3,6 +3,7 @@ import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsContentHidden } from '../../context/AppLockContext';
 import { SPACING, useStyles, type Colors } from '../../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -31,7 +32,9 @@ export function Dialog({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const animationType = useReducedMotion() ? 'none' : 'fade';
-  if (!isVisible) return null;
+  // A modal has its own window, above the app lock's cover. It returns after unlocking.
+  const isContentHidden = useIsContentHidden();
+  if (!isVisible || isContentHidden) return null;
   return (
     <Modal
       transparent

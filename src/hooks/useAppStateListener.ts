@@ -1,0 +1,13 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls the listener when the app enters or leaves the foreground. */
+export function useAppStateListener(listener: (isForeground: boolean) => void): void {
+  const notifyListener = useEffectEvent(listener);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      notifyListener(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+}

@@ -1,10 +1,9 @@
-import type { Settings } from '../../src/domain/settings';
-import type { SystemTheme } from '../../src/services/systemTheme';
+import type { AppliedTheme, SystemTheme } from '../../src/services/systemTheme';
 
 export class FakeSystemTheme implements SystemTheme {
-  appearance: Settings['appearance'] = 'system';
+  appliedTheme: AppliedTheme | null = null;
 
-  applyAppearance = (appearance: Settings['appearance']): void => {
-    this.appearance = appearance;
+  applyTheme = (theme: AppliedTheme): void => {
+    this.appliedTheme = theme;
   };
 }

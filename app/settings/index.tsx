@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { AppLockRow } from '../../src/components/settings/AppLockRow';
+import { AppSection } from '../../src/components/settings/AppSection';
+import { Footnote } from '../../src/components/settings/Footnote';
+import { PrivacyRow } from '../../src/components/settings/PrivacyRow';
+import { TrackingSection } from '../../src/components/settings/TrackingSection';
+import { ListGroup, Screen, Section, StackHeader } from '../../src/components/ui';
+import { NOT_MEDICAL_NOTICE } from '../../src/domain/notices';
+
+export default function SettingsRoute(): ReactNode {
+  return (
+    <Screen testID="settings" header={<StackHeader title="Settings" />}>
+      <TrackingSection />
+      <Section title="Privacy">
+        <ListGroup>
+          <AppLockRow />
+          <PrivacyRow />
+        </ListGroup>
+      </Section>
+      <AppSection />
+      <Footnote>{NOT_MEDICAL_NOTICE}</Footnote>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { INTRO_CARDS } from '../../src/components/onboarding/introCards';
+import { IntroCarousel } from '../../src/components/onboarding/IntroCarousel';
+import { IntroHeader } from '../../src/components/onboarding/IntroHeader';
+import { StepDots } from '../../src/components/onboarding/StepDots';
+import { Button, Screen } from '../../src/components/ui';
+
+export default function IntroRoute(): ReactNode {
+  const router = useRouter();
+  const [stepIndex, setStepIndex] = useState(0);
+  const steps = { stepIndex, stepCount: INTRO_CARDS.length };
+
+  const restoreAction = {
+    label: 'Restore a backup',
+    onPress: () => router.navigate('/settings/import'),
+    testID: 'onboarding.restore',
+  };
+  const backAction = {
+    label: 'Back',
+    onPress: () => setStepIndex(stepIndex - 1),
+    testID: 'onboarding.back',
+  };
+  const showNextStep = (): void => {
+    if (stepIndex < steps.stepCount - 1) setStepIndex(stepIndex + 1);
+    else router.navigate('/onboarding/health');
+  };
+
+  return (
+    <Screen
+      testID="onboarding"
+      isScrollable={false}
+      header={<IntroHeader {...steps} action={stepIndex === 0 ? restoreAction : backAction} />}
+      footer={
+        <>
+          <StepDots {...steps} />
+          <Button label="Continue" onPress={showNextStep} testID="onboarding.continue" />
+        </>
+      }
+    >
+      <IntroCarousel cardIndex={stepIndex} onSwipe={setStepIndex} />
+    </Screen>
+  );
+}

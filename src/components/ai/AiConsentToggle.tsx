@@ -1,0 +1,40 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useAiAccess } from '../../hooks/ai/useAiAccess';
+import { useUpdateSettings } from '../../hooks/useSettings';
+import { ToggleRow } from '../ui';
+
+export function describeAiConsent(host: string | null): string {
+  return (
+    'When you tap an AI button, the meal, photo or summary of your log that it needs is sent to ' +
+    `${host ?? 'a language model provider that you choose'}. Nothing is sent at any other time.`
+  );
+}
+
+/** A row for a `ListGroup`. Without a provider, turning it on opens Settings > AI. */
+export function AiConsentToggle({
+  onProviderMissing,
+}: {
+  onProviderMissing?: () => void;
+}): ReactNode {
+  const router = useRouter();
+  const { status, host } = useAiAccess();
+  const updateSettings = useUpdateSettings();
+
+  const changeConsent = (isOn: boolean): void => {
+    if (host) void updateSettings({ aiConsent: isOn, aiConsentHost: isOn ? host : null });
+    else if (onProviderMissing) onProviderMissing();
+    else router.push('/settings/ai');
+  };
+
+  return (
+    <ToggleRow
+      icon="sparkles-outline"
+      title="AI features"
+      subtitle={describeAiConsent(host)}
+      isOn={status === 'on'}
+      onChange={changeConsent}
+      testID="ai.consent"
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useMemo, type ReactNode } from 'react';
+import { useFormatter } from '../../context/FormatterContext';
+import { buildTrendModel, MIN_TREND_DAY_COUNT } from '../../domain/charts/trendModel';
+import type { DailyValues } from '../../domain/metrics/dailyValues';
+import { getMetric, type MetricId } from '../../domain/metrics/metric';
+import { AppText, Card, EmptyState } from '../ui';
+import { TrendChart } from './TrendChart';
+
+interface TrendCardProps {
+  dailyValues: DailyValues;
+  metricId: MetricId;
+  secondMetricId?: MetricId | null;
+  plotHeight?: number;
+  /** Shown below the chart, but not below the empty state. */
+  footer?: ReactNode;
+}
+
+/** A trend chart, or the reason why there is none. */
+export function TrendCard(props: TrendCardProps): ReactNode {
+  const { dailyValues, metricId, secondMetricId = null, plotHeight, footer } = props;
+  const formatter = useFormatter();
+  const model = useMemo(
+    () => buildTrendModel(dailyValues, metricId, secondMetricId, formatter),
+    [dailyValues, metricId, secondMetricId, formatter],
+  );
+  const { label, dimension } = getMetric(metricId);
+  if (!model) {
+    return (
+      <Card testID="chart.empty">
+        <EmptyState
+          icon="analytics"
+          color={dimension}
+          title="Not enough data yet."
+          message={`${label} gets a chart once ${MIN_TREND_DAY_COUNT} of these ${dailyValues.dates.length} days have data.`}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card testID="chart">
+      <TrendChart model={model} plotHeight={plotHeight} />
+      {secondMetricId && model.series.length === 1 && (
+        <AppText variant="caption" color="textMuted" isCentered>
+          {getMetric(secondMetricId).label}: not enough data yet.
+        </AppText>
+      )}
+      {footer}
+    </Card>
+  );
+}

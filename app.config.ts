@@ -52,6 +52,7 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#00A5BD' }],
     ['expo-camera', { barcodeScannerEnabled: false }],
+    ['expo-navigation-bar', { enforceContrast: false }],
     'react-native-health-connect',
     './plugins/withBackupDisabled',
     './plugins/withUnusedPermissionsBlocked',

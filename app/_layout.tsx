@@ -5,6 +5,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { AppLockGate } from '../src/components/lock/AppLockGate';
+import { DeviceSettingsSync } from '../src/components/root/DeviceSettingsSync';
 import { RecoveryScreen } from '../src/components/root/RecoveryScreen';
 import { RootStack } from '../src/components/root/RootStack';
 import { ToastHost } from '../src/components/root/ToastHost';
@@ -30,10 +32,13 @@ export default function RootLayout(): ReactNode {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        <BottomSheetModalProvider>
-          <RootStack />
-        </BottomSheetModalProvider>
-        <ToastHost />
+        <DeviceSettingsSync />
+        <AppLockGate>
+          <BottomSheetModalProvider>
+            <RootStack />
+          </BottomSheetModalProvider>
+          <ToastHost />
+        </AppLockGate>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

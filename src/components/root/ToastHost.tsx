@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsContentHidden } from '../../context/AppLockContext';
 import { useToastStore } from '../../context/ToastContext';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { playHaptic } from '../../services/haptics';
@@ -22,16 +23,17 @@ const BOTTOM_OFFSET = 152;
 export function ToastHost(): ReactNode {
   const store = useToastStore();
   const toast = useStoreValue(store);
+  const isContentHidden = useIsContentHidden();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
-    if (!toast) return;
+    if (!toast || isContentHidden) return;
     if (toast.tone !== 'error') playHaptic('confirmation');
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => store.setValue(null), VISIBLE_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [store, toast]);
+  }, [isContentHidden, store, toast]);
 
   if (!toast) return null;
   const { message, tone, action } = toast;

@@ -18,18 +18,21 @@ export const CYCLE_EVENT_KINDS = ['periodStart', 'periodEnd', 'spotting', 'sympt
 export const SLEEP_STAGES = ['deep', 'light', 'rem', 'asleep', 'awake'] as const;
 
 export const MAX_LABEL_LENGTH = 200;
+export const LABEL_LENGTH_MESSAGE = `Use at most ${MAX_LABEL_LENGTH} characters.`;
 export const MIN_WEIGHT_KG = 20;
 export const MAX_WEIGHT_KG = 400;
 
-const textSchema = z.string().max(MAX_LABEL_LENGTH, `Use at most ${MAX_LABEL_LENGTH} characters.`);
+const textSchema = z.string().max(MAX_LABEL_LENGTH, LABEL_LENGTH_MESSAGE);
 const tagsSchema = z.array(textSchema);
 const scoreSchema = z.int().min(1).max(5);
 const severitySchema = z.int().min(0).max(3);
 
+const KCAL_MESSAGE = 'Calories must be between 0 and 10,000.';
+
 export const mealItemSchema = z.object({
   name: textSchema.min(1, 'Name this item.'),
   portion: textSchema,
-  kcal: z.number().min(0).max(10_000, 'Calories must be between 0 and 10,000.').nullable(),
+  kcal: z.number().min(0, KCAL_MESSAGE).max(10_000, KCAL_MESSAGE).nullable(),
 });
 
 export const mealSchema = z

@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MOOD_LABELS } from '../../../domain/entries/entryLabels';
+import { RADIUS, SPACING } from '../../../theme';
+import { AppText, Card, FieldError, MoodFace, Touchable } from '../../ui';
+import type { FieldProps } from '../FormField';
+import { listScaleOptions } from './ChoiceTiles';
+
+const MOOD_OPTIONS = listScaleOptions(MOOD_LABELS);
+const MAX_FACE_SIZE = 68;
+const UNSELECTED_FACE_SCALE = 0.82;
+
+export function MoodPicker({ value, onChange, error }: FieldProps<number | null>): ReactNode {
+  const [width, setWidth] = useState(0);
+  const faceSize = Math.min(MAX_FACE_SIZE, Math.floor(width / MOOD_OPTIONS.length) || Infinity);
+  return (
+    <Card style={styles.card}>
+      <AppText variant="title" color={value === null ? 'textMuted' : 'text'} isCentered>
+        {value === null ? 'How do you feel?' : MOOD_LABELS[value]}
+      </AppText>
+      <View
+        role="radiogroup"
+        aria-label="Mood"
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        style={styles.faces}
+      >
+        {MOOD_OPTIONS.map(({ value: score, label }) => (
+          <Touchable
+            key={score}
+            role="radio"
+            label={label}
+            aria-checked={score === value}
+            onPress={() => onChange(score)}
+            testID={`mood.score.${score}`}
+            style={[styles.face, { height: faceSize }]}
+          >
+            <MoodFace
+              score={score}
+              size={score === value ? faceSize : faceSize * UNSELECTED_FACE_SCALE}
+              isSelected={score === value}
+            />
+          </Touchable>
+        ))}
+      </View>
+      <FieldError message={error} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 20 },
+  faces: { flexDirection: 'row', marginHorizontal: -SPACING.xs },
+  face: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+});

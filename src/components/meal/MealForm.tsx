@@ -1,0 +1,84 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { MEAL_TYPES } from '../../domain/entries/entryDetails';
+import type { EntryFormContext } from '../../domain/forms/entryForm';
+import {
+  applyMealSuggestion,
+  createMealFormSchema,
+  createMealFormValues,
+} from '../../domain/forms/mealForm';
+import type { MealContent } from '../../domain/meals/mealContent';
+import { suggestMeals } from '../../domain/meals/mealSuggestions';
+import { capitalizeLabel } from '../../domain/text/labels';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { EntryFormScreen } from '../forms/EntryFormScreen';
+import { TagPicker } from '../forms/fields/TagPicker';
+import { FormField } from '../forms/FormField';
+import { TimeHeader } from '../forms/TimeHeader';
+import { Section, SegmentedControl } from '../ui';
+import { MealItemList } from './MealItemList';
+import { MealNameField } from './MealNameField';
+
+const MEAL_TYPE_OPTIONS = MEAL_TYPES.map((value) => ({ value, label: capitalizeLabel(value) }));
+
+export function MealForm({ context }: { context: EntryFormContext<'meal'> }): ReactNode {
+  const { entry, recentEntries, formatter } = context;
+  const router = useRouter();
+  const form = useRecordForm(createMealFormSchema, createMealFormValues(context));
+  const { control } = form;
+  const mealType = useWatch({ control, name: 'details.mealType' });
+
+  const selectSuggestion = (meal: MealContent): void => {
+    const details = applyMealSuggestion(form.getValues('details'), meal, formatter);
+    form.setValue('details', details, { shouldDirty: true });
+  };
+  const returnToToday = (): void =>
+    router.canDismiss() ? router.dismissAll() : router.replace('/');
+
+  return (
+    <EntryFormScreen
+      form={form}
+      entry={entry}
+      header={<TimeHeader title="Meal" />}
+      onFinish={entry ? undefined : returnToToday}
+    >
+      <FormField control={control} name="details.mealType">
+        {(field) => (
+          <SegmentedControl
+            {...field}
+            label="Meal type"
+            options={MEAL_TYPE_OPTIONS}
+            testID="meal.type"
+          />
+        )}
+      </FormField>
+      <FormField control={control} name="details.name">
+        {(field) => (
+          <MealNameField
+            {...field}
+            suggestions={entry ? [] : suggestMeals(recentEntries, field.value, mealType)}
+            onSelectSuggestion={selectSuggestion}
+          />
+        )}
+      </FormField>
+      <Section title="Items">
+        <FormField control={control} name="details.items">
+          {(field) => <MealItemList {...field} recentMeals={recentEntries} />}
+        </FormField>
+      </Section>
+      <Section title="Possible gut triggers">
+        <FormField control={control} name="details.triggerTags">
+          {(field) => (
+            <TagPicker
+              {...field}
+              ownTagLabel="Your own trigger"
+              color="meal"
+              testID="meal.trigger"
+            />
+          )}
+        </FormField>
+      </Section>
+    </EntryFormScreen>
+  );
+}

@@ -1,0 +1,68 @@
+import { formatIsoTime, isInFuture, resolveWallClockTime } from '../dates/zonedTime';
+import { createEntry } from '../entries/entry';
+import { MAX_LABEL_LENGTH, moodSchema } from '../entries/entryDetails';
+import { deduplicateLabels } from '../text/labels';
+import { createDateReader, parseTimeCell } from './csvDates';
+import type { CsvImport, ImportClock, LabeledMood } from './csvImport';
+import { InvalidRowError, parseRows, type CsvRow, type CsvTable } from './csvTable';
+
+const LINE_BREAK_TAG = /<br\s*\/?>|<\/(?:p|div|li)>/gi;
+/** Only the tags of Daylio's editor, so that text such as `<3` or `a < b` survives. */
+const FORMATTING_TAG = /<\/?(?:b|i|u|s|strike|strong|em|p|div|ul|ol|span|font)(?: \w+="[^"]*")*>/gi;
+
+function convertNoteToPlainText(note: string): string {
+  return note.replace(LINE_BREAK_TAG, '\n').replace(/<li>/gi, '• ').replace(FORMATTING_TAG, '');
+}
+
+function readNote(row: CsvRow): string | null {
+  const scales = row.getCell('scales').replace(/\u00a0/g, ' ');
+  const note = convertNoteToPlainText(row.getCell('note'));
+  const parts = [row.getCell('note_title'), note, ...scales.split('|')].map((part) => part.trim());
+  return parts.filter(Boolean).join('\n') || null;
+}
+
+function readFactors(row: CsvRow): string[] {
+  const factors = deduplicateLabels(row.getCell('activities').split('|'));
+  if (!moodSchema.shape.factors.safeParse(factors).success) {
+    throw new InvalidRowError(`An activity is longer than ${MAX_LABEL_LENGTH} characters.`);
+  }
+  return factors;
+}
+
+export function parseDaylio(table: CsvTable, { now, getOffsetMinutes }: ImportClock): CsvImport {
+  const readDate = createDateReader(
+    table.rows,
+    table.hasColumn('full_date')
+      ? (row) => row.getCell('full_date')
+      : (row) => `${row.getCell('date')} ${row.getCell('year')}`.trim(),
+  );
+  const occurrenceCounts = new Map<string, number>();
+
+  const { values, skippedRows } = parseRows(table, (row): LabeledMood => {
+    const localDate = readDate(row);
+    const minuteOfDay = parseTimeCell(row.getCell('time'));
+    const start = resolveWallClockTime(localDate, minuteOfDay, getOffsetMinutes);
+    if (isInFuture(start.instant, now.instant)) throw new InvalidRowError('It is in the future.');
+    const moodLabel = row.getCell('mood');
+    if (moodLabel === '') throw new InvalidRowError('It has no mood.');
+    const factors = readFactors(row);
+
+    // The id has the label, not its score, and no note, so neither a different assignment nor a
+    // note edited in Daylio makes a second copy.
+    const labelKey = moodLabel.toLowerCase().replace(/[^a-z0-9]/g, '');
+    const rowKey = `${localDate}T${formatIsoTime(minuteOfDay)}:${labelKey}`;
+    const occurrenceIndex = occurrenceCounts.get(rowKey) ?? 0;
+    occurrenceCounts.set(rowKey, occurrenceIndex + 1);
+    const id = `daylio:${rowKey}:${occurrenceIndex}`;
+
+    // `updatedAt` is the entry's own time, so that an edited copy in a backup is always newer.
+    const details = { type: 'mood' as const, mood: 0, energy: null, stress: null, factors };
+    const { mood: _unassignedScore, ...entry } = createEntry(
+      { details, start, note: readNote(row), source: 'file', externalId: id },
+      id,
+      start.instant,
+    );
+    return { ...entry, moodLabel };
+  });
+  return { format: 'daylio', entries: [], labeledMoods: values, vitalSamples: [], skippedRows };
+}

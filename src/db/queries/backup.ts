@@ -1,6 +1,6 @@
-import { asc, count, getTableName, gt, isNotNull, sql } from 'drizzle-orm';
+import { asc, count, getTableName, gt, isNotNull, min, sql } from 'drizzle-orm';
 import type { RecordOf, SectionName } from '../../domain/backup/backupFormat';
-import type { DateRange } from '../../domain/dates/localDate';
+import type { DateRange, LocalDate } from '../../domain/dates/localDate';
 import type { Transaction } from '../database';
 import { chatMessages, insights, mutedTopics } from '../schema/ai';
 import { cycleReviews } from '../schema/cycleReviews';
@@ -76,4 +76,9 @@ export async function findLogRange(transaction: Transaction): Promise<DateRange 
     from (select local_date from ${entries} union all select local_date from ${vitalSamples})`);
   const [startDate, endDate] = row ?? [];
   return startDate && endDate ? { startDate, endDate } : null;
+}
+
+export async function findFirstEntryDate(transaction: Transaction): Promise<LocalDate | null> {
+  const [row] = await transaction.select({ localDate: min(entries.localDate) }).from(entries);
+  return row?.localDate ?? null;
 }

@@ -119,7 +119,12 @@ export async function mergePage(
     const samples = page.records.filter((sample) => !syncedIds.has(sample.id));
     await upsertRows(transaction, vitalSamples, samples, IS_INCOMING_ROW_NEWER);
   } else {
-    await upsertRows(transaction, SECTION_TABLES[page.section], page.records, IS_INCOMING_ROW_NEWER);
+    await upsertRows(
+      transaction,
+      SECTION_TABLES[page.section],
+      page.records,
+      IS_INCOMING_ROW_NEWER,
+    );
   }
 }
 
@@ -129,6 +134,9 @@ export async function listStoredIds(
   table: typeof entries | typeof vitalSamples,
   ids: readonly string[],
 ): Promise<string[]> {
-  const rows = await transaction.select({ id: table.id }).from(table).where(isInList(table.id, ids));
+  const rows = await transaction
+    .select({ id: table.id })
+    .from(table)
+    .where(isInList(table.id, ids));
   return rows.map((row) => row.id);
 }

@@ -1,17 +1,16 @@
-import { and, between, sql } from 'drizzle-orm';
+import { and, between } from 'drizzle-orm';
 import type { DateRange } from '../../domain/dates/localDate';
 import type { VitalSample } from '../../domain/vitals/vitalSample';
 import type { Transaction } from '../database';
 import { vitalSamples } from '../schema/vitals';
+import { IS_TYPED_VITAL_SAMPLE } from './dailyValues';
 
 export function listUserEnteredSamples(
   transaction: Transaction,
   { startDate, endDate }: DateRange,
 ): Promise<VitalSample[]> {
-  // The partial index applies only if the condition is a literal.
-  const isUserEntered = sql`${vitalSamples.source} <> 'import'`;
   return transaction
     .select()
     .from(vitalSamples)
-    .where(and(isUserEntered, between(vitalSamples.localDate, startDate, endDate)));
+    .where(and(IS_TYPED_VITAL_SAMPLE, between(vitalSamples.localDate, startDate, endDate)));
 }

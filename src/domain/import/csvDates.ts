@@ -30,6 +30,8 @@ const TIME_PATTERNS = ['H:mm', 'H:mm:ss', 'h:mma', 'h:mm:ssa'];
 const MIDNIGHT_SUFFIX = /[ T](0?0:00(:00(\.0+)?)?Z?|12:00(:00)?\s?am)$/i;
 /** A slash or a hyphen can follow either the day or the month; a dot always follows the day. */
 const EITHER_ORDER_DATE = /^\d\d?[/-]\d\d?[/-]\d+$/;
+/** Spreadsheets count days from either 1900 or 1904, and the file does not say which. */
+const SPREADSHEET_DAY_NUMBER = /^\d{5}$/;
 
 function parseFirstMatch(text: string, patterns: readonly string[], locale?: Locale): Date | null {
   for (const pattern of patterns) {
@@ -87,6 +89,11 @@ export function createDateReader(
   return (row) => {
     const text = getText(row);
     if (text === '') throw new InvalidRowError('It has no date.');
+    if (SPREADSHEET_DAY_NUMBER.test(text)) {
+      throw new InvalidRowError(
+        `${quoteCell(text)} is a spreadsheet's day number. Format the column as dates and save again.`,
+      );
+    }
     const date = EITHER_ORDER_DATE.test(text)
       ? parseDate(text, patterns)
       : parseUnambiguousDate(text);

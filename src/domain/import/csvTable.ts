@@ -53,7 +53,7 @@ function findHeader(lines: readonly string[]): Header {
   }
   throw new InvalidFileError(
     "This isn't a Tessera backup, a Daylio export or a drip export. Daylio's CSV has the " +
-      'columns full_date, time and mood; drip\'s has date and columns such as bleeding.value.',
+      "columns full_date, time and mood; drip's has date and columns such as bleeding.value.",
   );
 }
 

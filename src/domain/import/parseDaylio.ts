@@ -5,7 +5,11 @@ import { deduplicateLabels } from '../text/labels';
 import { createDateReader, parseTimeCell } from './csvDates';
 import type { CsvImport, ImportClock, LabeledMood } from './csvImport';
 import { InvalidRowError, parseRows, type CsvRow, type CsvTable } from './csvTable';
+import { InvalidFileError } from './InvalidFileError';
+import { countMoodLabels } from './moodLabels';
 
+/** The user assigns each label in the preview. */
+const MAX_MOOD_LABEL_COUNT = 200;
 const LINE_BREAK_TAG = /<br\s*\/?>|<\/(?:p|div|li)>/gi;
 /** Only the tags of Daylio's editor, so that text such as `<3` or `a < b` survives. */
 const FORMATTING_TAG = /<\/?(?:b|i|u|s|strike|strong|em|p|div|ul|ol|span|font)(?: \w+="[^"]*")*>/gi;
@@ -64,5 +68,11 @@ export function parseDaylio(table: CsvTable, { now, getOffsetMinutes }: ImportCl
     );
     return { ...entry, moodLabel };
   });
+  if (countMoodLabels(values).length > MAX_MOOD_LABEL_COUNT) {
+    throw new InvalidFileError(
+      `The mood column has over ${MAX_MOOD_LABEL_COUNT} different moods, which is the limit. ` +
+        'Check that the columns match their headings.',
+    );
+  }
   return { format: 'daylio', entries: [], labeledMoods: values, vitalSamples: [], skippedRows };
 }

@@ -11,7 +11,8 @@ type DeletionServices = Pick<
  * stays set until the last one, so a launch can finish an interrupted deletion.
  */
 export function deleteAllData(services: DeletionServices): Promise<void> {
-  const { database, settingsStore, fileStore, jobRunner, secretStore, reminderScheduler } = services;
+  const { database, settingsStore, fileStore, jobRunner, secretStore, reminderScheduler } =
+    services;
   return jobRunner.runWithJobsSuspended(['sync', 'ai'], async () => {
     // This comes first because it frees space on a full phone for the writes below.
     await fileStore.deleteTemporaryFiles();

@@ -1,5 +1,6 @@
 import { formatIsoTime, getLocalDate, getMinuteOfDay } from '../../domain/dates/zonedTime';
 import type { Services } from '../services';
+import { attemptStep } from './attemptStep';
 import type { TaskControl } from './progress';
 import { writeBackup, type ExportServices } from './writeBackup';
 import { writeDailyValuesCsv, writeEntriesCsv } from './writeCsvExports';
@@ -32,7 +33,9 @@ export async function writeExportFile(
 
   await fileStore.deleteFile('exports', fileName);
   try {
-    await jobRunner.runWithJobsSuspended(['sync'], () => writeExport(services, appendText, control));
+    await jobRunner.runWithJobsSuspended(['sync'], () =>
+      writeExport(services, appendText, control),
+    );
   } catch (error) {
     await fileStore.deleteFile('exports', fileName);
     throw error;
@@ -53,5 +56,6 @@ export async function exportData(
     mimeType: EXPORTS[kind].mimeType,
     dialogTitle: 'Save or send your data',
   });
-  if (kind === 'backup') await settingsStore.update({ lastExportAt: clock.getNow().instant });
+  if (kind !== 'backup') return;
+  await attemptStep(settingsStore.update({ lastExportAt: clock.getNow().instant }));
 }

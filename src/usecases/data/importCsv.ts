@@ -7,7 +7,8 @@ import { vitalSamples } from '../../db/schema/vitals';
 import type { CsvImport } from '../../domain/import/csvImport';
 import { applyMoodScores, type MoodScores } from '../../domain/import/moodLabels';
 import type { Services } from '../services';
-import { attemptStep, type ImportResult } from './importResult';
+import { attemptStep } from './attemptStep';
+import type { ImportResult } from './importResult';
 import { reportProgress, type TaskControl } from './progress';
 
 const ENTRIES_PER_PAGE = 1000;

@@ -61,7 +61,7 @@ export async function* readBackupPages(
   control: TaskControl,
 ): AsyncGenerator<BackupPage> {
   const parser = new BackupLineParser();
-  for (let offset = 0; offset < file.byteCount; ) {
+  for (let offset = 0; offset < file.byteCount;) {
     const bytes = await readWholeLines(fileStore, file, offset);
     if (!bytes) {
       throw new InvalidFileError(

@@ -33,7 +33,7 @@ async function* readTablePages(
   { database }: ExportServices,
   name: TableSectionName,
 ): AsyncGenerator<object[]> {
-  for (let afterKey = ''; ; ) {
+  for (let afterKey = ''; ;) {
     const records = await database.runTransaction((transaction) =>
       listSectionPage(transaction, name, afterKey, EXPORT_PAGE_SIZE),
     );

@@ -1,13 +1,8 @@
 import type { ReactNode } from 'react';
-import { Screen, TabHeader } from '../../src/components/ui';
-import { useFormatter } from '../../src/context/FormatterContext';
-import { useToday } from '../../src/hooks/useToday';
+import { TodayScreen } from '../../src/components/today/TodayScreen';
+import { useSelectedDate } from '../../src/hooks/useSelectedDate';
 
 export default function TodayRoute(): ReactNode {
-  const overline = useFormatter().formatDate(useToday(), 'full');
-  return (
-    <Screen isTab testID="today" header={<TabHeader title="Today" overline={overline} />}>
-      {null}
-    </Screen>
-  );
+  const [date, selectDate] = useSelectedDate();
+  return <TodayScreen date={date} onSelectDate={selectDate} />;
 }

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Stat } from '../../domain/today/dayDetail';
+import { SPACING, useIsLargeText } from '../../theme';
+import { AppText } from '../ui';
+import { MetricValue } from './MetricValue';
+
+/** Labeled values in three columns, or in one at a large font scale. */
+export function StatGrid({ stats }: { stats: readonly Stat[] }): ReactNode {
+  const width = useIsLargeText() ? '100%' : '33.3%';
+  return (
+    <View style={styles.grid}>
+      {stats.map(({ label, text }) => (
+        <View key={label} style={[styles.cell, { width }]}>
+          <AppText variant="caption" color="textMuted">
+            {label}
+          </AppText>
+          <MetricValue text={text} variant="heading" />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
+  cell: { paddingRight: SPACING.xs },
+});

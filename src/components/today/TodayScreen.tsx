@@ -1,0 +1,69 @@
+import { useScrollToTop } from 'expo-router';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import type { LocalDate } from '../../domain/dates/localDate';
+import { useDaySummary } from '../../hooks/useDaySummary';
+import { useToday } from '../../hooks/useToday';
+import { SPACING } from '../../theme';
+import { MissedPeriodBanner } from '../cycle/MissedPeriodBanner';
+import { QueryContent, Screen } from '../ui';
+import { DayHero } from './DayHero';
+import { FLOATING_BUTTONS_CLEARANCE, FloatingButtons } from './FloatingButtons';
+import { TileGrid } from './TileGrid';
+import { TodayHeader } from './TodayHeader';
+import { WeekStrip } from './WeekStrip';
+
+const SKELETON_HEIGHTS = [138, 116, 116, 116, 116];
+
+interface TodayScreenProps {
+  date: LocalDate;
+  onSelectDate: (date: LocalDate) => void;
+}
+
+export function TodayScreen({ date, onSelectDate }: TodayScreenProps): ReactNode {
+  const today = useToday();
+  const query = useDaySummary(date);
+  const [width, setWidth] = useState(0);
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+  const isToday = date === today;
+
+  return (
+    <Screen
+      isTab
+      testID="today"
+      scrollViewRef={scrollViewRef}
+      contentContainerStyle={styles.scrollContent}
+      header={<TodayHeader date={date} today={today} onSelectDate={onSelectDate} />}
+      overlay={
+        <FloatingButtons
+          date={date}
+          onReturnToToday={isToday ? undefined : () => onSelectDate(today)}
+        />
+      }
+    >
+      <WeekStrip
+        selectedDate={date}
+        today={today}
+        loggedDates={query.data?.loggedDates ?? []}
+        onSelect={onSelectDate}
+      />
+      <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.day}>
+        <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
+          {(day) => (
+            <>
+              <DayHero day={day} isToday={day.date === today} width={width} />
+              {isToday && day.cycleHistory && <MissedPeriodBanner history={day.cycleHistory} />}
+              <TileGrid day={day} width={width} />
+            </>
+          )}
+        </QueryContent>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollContent: { paddingBottom: FLOATING_BUTTONS_CLEARANCE },
+  day: { flexGrow: 1, gap: SPACING.md },
+});

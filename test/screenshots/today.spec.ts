@@ -1,0 +1,65 @@
+import { answerPicker, openApp, pressDevControls, test } from '../e2e/preview';
+import { captureState } from './captureState';
+
+test('Today with data', async ({ page }) => {
+  await openApp(page, 'demo');
+  await page.getByTestId('today.tile.sleep').waitFor();
+  await captureState(page, 'today-filled');
+  await captureState(page, 'today-filled-end', page.getByText('Water', { exact: true }));
+});
+
+test('Today on a past day', async ({ page }) => {
+  await openApp(page, 'demo');
+  await page.getByTestId('today.calendar').click();
+  await answerPicker(page, '2026-03-18');
+  await captureState(page, 'today-past');
+});
+
+test('Today with an empty log', async ({ page }) => {
+  await openApp(page, 'empty');
+  await page.getByTestId('today.tile.sleep').waitFor();
+  await captureState(page, 'today-empty');
+  await page.getByTestId('today.mood.4').click();
+  await captureState(page, 'today-first-mood');
+});
+
+test('Today while loading and after a failed read', async ({ page }) => {
+  await openApp(page, 'empty', '/settings');
+  await pressDevControls(page, 'dev.sqlFault.stallReads');
+  await page.getByTestId('header.back').click();
+  await captureState(page, 'today-loading');
+  await pressDevControls(page, 'dev.sqlFault.failReads');
+  await page.getByTestId('query.error').waitFor();
+  await captureState(page, 'today-error');
+});
+
+test('Quick log', async ({ page }) => {
+  await openApp(page, 'demo');
+  await page.getByTestId('today.quickLog').click();
+  await page.getByTestId('quickLog.suggestion').first().waitFor();
+  await captureState(page, 'quick-log-filled');
+});
+
+test('Quick log for a new user on a past day', async ({ page }) => {
+  await openApp(page, 'empty', '/?date=2026-04-07');
+  await page.getByTestId('today.quickLog').click();
+  await page.getByTestId('quickLog.empty').waitFor();
+  await captureState(page, 'quick-log-empty');
+});
+
+test('day detail with data', async ({ page }) => {
+  test.slow();
+  await openApp(page, 'demo', '/?date=2026-04-07');
+  for (const type of ['sleep', 'mood', 'meal', 'activity', 'gut', 'substance', 'weight']) {
+    await page.getByTestId(`today.tile.${type}`).click();
+    await page.getByTestId('dayDetail.hero').waitFor();
+    await captureState(page, `day-${type}`);
+    await page.getByTestId('header.back').click();
+  }
+});
+
+test('day detail without data', async ({ page }) => {
+  await openApp(page, 'empty', '/metric/sleep');
+  await page.getByTestId('dayDetail.empty').waitFor();
+  await captureState(page, 'day-empty');
+});

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { HistoryScreen } from '../../src/components/history/HistoryScreen';
+
+export default function HistoryRoute(): ReactNode {
+  return <HistoryScreen />;
+}

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getInitialURL, parse as parseUrl } from 'expo-linking';
-import { clearAllTables } from '../src/db/queries/clearAllTables';
 import { resolveWallClockTime } from '../src/domain/dates/zonedTime';
+import { deleteAllData } from '../src/usecases/data/deleteAllData';
 import { startApp } from '../src/usecases/startApp';
 import type { DevServices } from './createDevServices';
 import { convertPersonLog } from './demo/convertPersonLog';
@@ -24,15 +24,9 @@ export async function shiftClock(services: DevServices, shiftMs: number): Promis
   await AsyncStorage.setItem(CLOCK_SHIFT_KEY, String(shiftMs));
 }
 
-export async function resetToFirstRun(services: DevServices): Promise<void> {
-  await services.database.runTransaction(clearAllTables);
-  await services.secretStore.deleteAiKey();
-  await services.settingsStore.reset();
-}
-
 /** Replaces everything stored with an onboarded log. */
 export async function loadScenario(services: DevServices, scenario: Scenario): Promise<void> {
-  await resetToFirstRun(services);
+  await deleteAllData(services);
   const days = generateLog({
     seed: DEMO_SEED,
     clock: services.clock,
@@ -46,7 +40,7 @@ export async function loadScenario(services: DevServices, scenario: Scenario): P
 /** Replaces everything stored with one person's log, and moves the clock to its last evening. */
 export async function loadPerson(services: DevServices, log: PersonLog): Promise<void> {
   const { getOffsetMinutes } = services.clock;
-  await resetToFirstRun(services);
+  await deleteAllData(services);
   await storeRecords(services.database, convertPersonLog(log, getOffsetMinutes));
   const lastEvening = resolveWallClockTime(
     log.dates.at(-1) ?? '',

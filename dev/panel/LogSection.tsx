@@ -1,12 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { AppText, Chip, ChipRow, FieldError, Section } from '../../src/components/ui';
+import { deleteAllData } from '../../src/usecases/data/deleteAllData';
 import type { DevServices } from '../createDevServices';
 import { parseDailyCsv, type PersonLog } from '../demo/parseDailyCsv';
 import {
   loadPerson,
   loadScenario,
-  resetToFirstRun,
   SCENARIO_DAY_COUNTS,
   shiftClock,
   type Scenario,
@@ -55,7 +55,7 @@ export function LogSection({ services, onLogReplaced }: LogSectionProps): ReactN
   return (
     <Section title="Log">
       <ChipRow>
-        {renderChoice('first run', () => resetToFirstRun(services))}
+        {renderChoice('first run', () => deleteAllData(services))}
         {SCENARIOS.map((scenario) =>
           renderChoice(scenario, () => loadScenario(services, scenario)),
         )}

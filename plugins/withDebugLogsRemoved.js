@@ -1,0 +1,38 @@
+const { withBuildProperties } = require('expo-build-properties');
+const { withAppBuildGradle } = require('expo/config-plugins');
+
+const OPTIMIZING_RULES_FILE = 'proguard-android-optimize.txt';
+const DEFAULT_RULES_FILE_PATTERN = /proguard-android(-optimize)?\.txt/;
+
+// expo-camera refers to the scanner classes that this build leaves out, which R8 treats as an error.
+const RULES = `
+-assumenosideeffects class android.util.Log {
+    public static int v(...);
+    public static int d(...);
+}
+-dontwarn com.google.mlkit.**
+-dontwarn com.google.android.gms.**
+-dontwarn androidx.camera.mlkit.**
+`;
+
+/**
+ * expo-speech-recognition writes every transcript to logcat with `Log.d`. This makes R8 remove
+ * those calls from release builds. The template's default rules turn off the optimization pass
+ * that does so, so they are replaced.
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+function withDebugLogsRemoved(config) {
+  const configWithRules = withBuildProperties(config, {
+    android: { enableMinifyInReleaseBuilds: true, extraProguardRules: RULES },
+  });
+  return withAppBuildGradle(configWithRules, (mod) => {
+    const { contents } = mod.modResults;
+    if (!DEFAULT_RULES_FILE_PATTERN.test(contents)) {
+      throw new Error(`app/build.gradle does not match ${DEFAULT_RULES_FILE_PATTERN}`);
+    }
+    mod.modResults.contents = contents.replace(DEFAULT_RULES_FILE_PATTERN, OPTIMIZING_RULES_FILE);
+    return mod;
+  });
+}
+
+module.exports = withDebugLogsRemoved;

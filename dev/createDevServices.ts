@@ -40,6 +40,7 @@ export function createDevServices(): DevServices {
   // A separate file, so that demo data never mixes with a real log on the same phone.
   const sqlFaults = new SqlFaultInjector(createExpoSqlExecutor('tessera-dev.db'));
   const clock = new AdjustableClock();
+  const fileStore = new FakeFileStore();
   return {
     ...createCoreServices(),
     sqlFaults,
@@ -47,11 +48,11 @@ export function createDevServices(): DevServices {
     clock,
     dateTimePicker: new FakeDateTimePicker(),
     networkStatus: createStore(true),
-    fileStore: new FakeFileStore(),
+    fileStore,
     fileSharer: new FakeFileSharer(),
     deviceLock: new FakeDeviceLock(),
     reminderScheduler: new FakeReminderScheduler(),
-    pdfPrinter: new FakePdfPrinter(),
+    pdfPrinter: new FakePdfPrinter(fileStore),
     systemTheme: new FakeSystemTheme(),
     healthHub: new FakeHealthHub(clock),
     aiClient: createFakeAiClient({ delayMs: 900, realClient: createHttpAiClient() }),

@@ -87,7 +87,7 @@ export async function createTestServices(options: TestServicesOptions = {}): Pro
     fileSharer: new FakeFileSharer(),
     deviceLock: new FakeDeviceLock(),
     reminderScheduler: new FakeReminderScheduler(),
-    pdfPrinter: new FakePdfPrinter(),
+    pdfPrinter: new FakePdfPrinter(fileStore),
     systemTheme: new FakeSystemTheme(),
     healthHub: new FakeHealthHub(clock),
     syncRunner: createSyncRunner(),

@@ -11,16 +11,6 @@ export default function IntroRoute(): ReactNode {
   const [stepIndex, setStepIndex] = useState(0);
   const steps = { stepIndex, stepCount: INTRO_CARDS.length };
 
-  const restoreAction = {
-    label: 'Restore a backup',
-    onPress: () => router.navigate('/settings/import'),
-    testID: 'onboarding.restore',
-  };
-  const backAction = {
-    label: 'Back',
-    onPress: () => setStepIndex(stepIndex - 1),
-    testID: 'onboarding.back',
-  };
   const showNextStep = (): void => {
     if (stepIndex < steps.stepCount - 1) setStepIndex(stepIndex + 1);
     else router.navigate('/onboarding/health');
@@ -30,7 +20,7 @@ export default function IntroRoute(): ReactNode {
     <Screen
       testID="onboarding"
       isScrollable={false}
-      header={<IntroHeader {...steps} action={stepIndex === 0 ? restoreAction : backAction} />}
+      header={<IntroHeader {...steps} onBack={() => setStepIndex(stepIndex - 1)} />}
       footer={
         <>
           <StepDots {...steps} />

@@ -1,36 +1,20 @@
 import type { ReactNode } from 'react';
-import { PRIVACY_SECTIONS } from '../../src/components/settings/privacySections';
-import {
-  AppText,
-  Card,
-  Icon,
-  ListGroup,
-  ListRow,
-  Screen,
-  Section,
-  StackHeader,
-} from '../../src/components/ui';
+import { PrivacyFacts } from '../../src/components/settings/PrivacyFacts';
+import { Button, Screen, StackHeader } from '../../src/components/ui';
+import { useServices } from '../../src/context/ServicesContext';
 
 export default function PrivacyRoute(): ReactNode {
+  const { externalApps } = useServices();
   return (
     <Screen testID="privacy" header={<StackHeader title="Your privacy" />}>
-      <Card isHero>
-        <Icon name="shield-checkmark" size={36} color="accent" />
-        <AppText variant="heading">Your log stays on this phone</AppText>
-        <AppText>
-          Tessera has no account, server, ads or analytics. Your data leaves only when you tap an AI
-          feature or share a file.
-        </AppText>
-      </Card>
-      {PRIVACY_SECTIONS.map(({ title, facts }) => (
-        <Section key={title} title={title}>
-          <ListGroup>
-            {facts.map((fact) => (
-              <ListRow key={fact.title} {...fact} />
-            ))}
-          </ListGroup>
-        </Section>
-      ))}
+      <PrivacyFacts />
+      <Button
+        variant="secondary"
+        label="Review permissions"
+        icon="open-outline"
+        onPress={() => void externalApps.openAppSettings()}
+        testID="privacy.permissions"
+      />
     </Screen>
   );
 }

@@ -12,9 +12,9 @@ interface IntroCardProps {
 }
 
 const MAX_ILLUSTRATION_SIZE = 312;
-const MIN_ILLUSTRATION_SIZE = 96;
+const MIN_ILLUSTRATION_SIZE = 72;
 const TEXT_HEIGHT = 230;
-const CHOICES_HEIGHT = 260;
+const CHOICES_HEIGHT = 200;
 /** The title's longest word must fit 320 dp. */
 const MAX_TITLE_FONT_SCALE = 1.4;
 
@@ -32,7 +32,7 @@ export function IntroCard({ content, width, height }: IntroCardProps): ReactNode
       <View aria-hidden style={styles.illustration}>
         <Illustration size={illustrationSize} />
       </View>
-      <View style={styles.text}>
+      <View style={[styles.text, !choices && styles.growing]}>
         <AppText variant="title" role="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
           {title}
         </AppText>
@@ -53,7 +53,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingBottom: SPACING.lg,
   },
-  text: { flexGrow: 2, gap: SPACING.sm, paddingHorizontal: SPACING.sm },
+  growing: { flexGrow: 2 },
+  text: { gap: SPACING.sm, paddingHorizontal: SPACING.sm },
   message: { fontSize: 16, lineHeight: 24 },
-  choices: { gap: SPACING.md, marginTop: SPACING.lg },
+  choices: { flexGrow: 1, marginTop: SPACING.lg },
 });

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import { NOT_MEDICAL_NOTICE } from '../../domain/notices';
+import { AiConsentToggle } from '../ai/AiConsentToggle';
 import { CycleTrackingRow } from '../settings/CycleTrackingRow';
 import { ListGroup } from '../ui';
 import { MosaicIllustration } from './MosaicIllustration';
@@ -28,10 +29,11 @@ export const INTRO_CARDS: IntroCardContent[] = [
   },
   {
     title: 'Your log stays\non this phone.',
-    message: 'No account, no cloud, no tracking. You can change these choices in Settings.',
+    message: 'No account and no cloud. These two are optional:',
     Illustration: PhoneIllustration,
     choices: (
       <ListGroup>
+        <AiConsentToggle />
         <CycleTrackingRow />
       </ListGroup>
     ),

@@ -3,19 +3,18 @@ import { StyleSheet } from 'react-native';
 import { readAppInfo } from '../../services/appInfo';
 import { SPACING } from '../../theme';
 import { Logo } from '../root/Logo';
-import { AppText, Badge, Card } from '../ui';
+import { AppText, Card } from '../ui';
 
 export function AboutCard(): ReactNode {
   return (
     <Card isHero style={styles.card}>
       <Logo size={72} />
       <AppText variant="title">Tessera</AppText>
-      <AppText color="textMuted" isCentered>
+      <AppText isCentered>
         A tessera is one tile of a mosaic. Small entries make the whole picture.
       </AppText>
-      <Badge label={`Version ${readAppInfo().version}`} />
       <AppText variant="caption" color="textMuted" isCentered>
-        Free during the open beta, with no sign-up.
+        Version {readAppInfo().version} · Free during the open beta
       </AppText>
     </Card>
   );

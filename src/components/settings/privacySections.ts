@@ -2,7 +2,7 @@ import type { IconName } from '../../theme';
 
 interface PrivacySection {
   title: string;
-  facts: { icon: IconName; title: string; subtitle: string }[];
+  facts: { icon: IconName; title: string; text: string }[];
 }
 
 /** docs/privacy.md states the same facts; change both together. */
@@ -13,25 +13,22 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
       {
         icon: 'albums-outline',
         title: 'Your log',
-        subtitle:
-          "Entries, notes, vitals, AI insights and your Ask conversation, in Tessera's private storage. Other apps can't read it. It is protected by your phone's encryption; Tessera adds none of its own.",
+        text: "Entries, notes, vitals, AI insights and your Ask conversation, in Tessera's private storage. Other apps can't read it. It is protected by your phone's encryption; Tessera adds none of its own.",
       },
       {
         icon: 'image-outline',
         title: 'Photos you keep',
-        subtitle:
-          'A meal photo stays only if you choose to keep it, and without its location. Voice is never saved as audio.',
+        text: 'A meal photo stays only if you choose to keep it, and without its location. Voice is never saved as audio.',
       },
       {
         icon: 'key-outline',
         title: 'Settings and your AI key',
-        subtitle: 'The key is encrypted with the Android Keystore. It is never in an export.',
+        text: 'The key is encrypted with the Android Keystore. It is never in an export.',
       },
       {
         icon: 'cloud-offline-outline',
         title: 'No automatic backup',
-        subtitle:
-          "Android's cloud backup and phone-to-phone transfer are off for Tessera. To keep your log when you change phones or uninstall, export a backup first.",
+        text: "Android's cloud backup and phone-to-phone transfer are off for Tessera. To keep your log when you change phones or uninstall, export a backup first.",
       },
     ],
   },
@@ -41,30 +38,27 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
       {
         icon: 'hand-left-outline',
         title: 'Only when you ask',
-        subtitle:
-          "AI is off until you turn it on. Each request needs your tap and goes only to the provider named in Settings, with your key. That provider's terms decide how long it keeps the data.",
+        text: "AI is off until you turn it on. Each request needs your tap and goes only to the provider named in Settings, with your key. That provider's terms decide how long it keeps the data.",
       },
       {
         icon: 'restaurant-outline',
         title: 'Meals',
-        subtitle:
-          "Parse sends the transcript's text, never audio. Analyse sends one resized photo. Gut guidance sends that one meal.",
+        text: "Parse sends the transcript's text, never audio. Analyse sends one resized photo. Gut guidance sends that one meal.",
       },
       {
         icon: 'sparkles-outline',
         title: 'Insights',
-        subtitle: 'Daily values for up to 90 days, and the patterns found on your phone. No notes.',
+        text: 'Daily values for up to 90 days, and the patterns found on your phone. No notes.',
       },
       {
         icon: 'chatbubble-outline',
         title: 'Ask',
-        subtitle:
-          'Your question, the last 10 messages and a summary of your log. Notes are included only if you ask about them, and you can remove them before sending.',
+        text: 'Your question, the last 10 messages and a summary of your log. Notes are included only if you ask about them, and you can remove them before sending.',
       },
       {
         icon: 'flower-outline',
         title: 'Cycle data',
-        subtitle: 'Included in Insights and Ask only while cycle tracking is on.',
+        text: 'Included in Insights and Ask only while cycle tracking is on.',
       },
     ],
   },
@@ -74,14 +68,12 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
       {
         icon: 'share-outline',
         title: 'Exports and reports',
-        subtitle:
-          'They are made on this phone and go only to the app that you pick. They are not encrypted. Tessera removes its copy at the next launch.',
+        text: 'They are made on this phone and go only to the app that you pick. They are not encrypted. Tessera removes its copy at the next launch.',
       },
       {
         icon: 'bulb-outline',
         title: 'Suggestions',
-        subtitle:
-          "A draft opens in your mail or sharing app. It contains the app's version and nothing from your log.",
+        text: "A draft opens in your mail or sharing app. It contains the app's version and nothing from your log.",
       },
     ],
   },
@@ -91,39 +83,37 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
       {
         icon: 'watch-outline',
         title: 'Health Connect',
-        subtitle: 'Reads the data types that you choose. Tessera never writes to it.',
+        text: 'Reads the data types that you choose. Tessera never writes to it.',
       },
       {
         icon: 'camera-outline',
         title: 'Camera',
-        subtitle: 'Takes a meal photo when you ask.',
+        text: 'Takes a meal photo when you ask.',
       },
       {
         icon: 'mic-outline',
         title: 'Microphone',
-        subtitle: 'Turns a spoken meal into text, on this phone.',
+        text: 'Turns a spoken meal into text, on this phone.',
       },
       {
         icon: 'notifications-outline',
         title: 'Notifications and start-up',
-        subtitle: 'Shows the daily reminder, and sets it again after the phone restarts.',
+        text: 'Shows the daily reminder, and sets it again after the phone restarts.',
       },
       {
         icon: 'finger-print-outline',
         title: 'Biometrics',
-        subtitle:
-          'Opens the app lock. Android does the check; Tessera never sees your fingerprint or face.',
+        text: 'Opens the app lock. Android does the check; Tessera never sees your fingerprint or face.',
       },
       {
         icon: 'globe-outline',
         title: 'Internet and network state',
-        subtitle: 'Sends AI requests, and tells whether you are offline.',
+        text: 'Sends AI requests, and tells whether you are offline.',
       },
       {
         icon: 'eye-off-outline',
         title: 'Screenshot detection',
-        subtitle:
-          "Required by the component that hides a locked Tessera in recent apps. Tessera doesn't record or use it.",
+        text: "Required by the component that hides a locked Tessera in recent apps. Tessera doesn't record or use it.",
       },
     ],
   },
@@ -133,8 +123,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
       {
         icon: 'trash-outline',
         title: 'Delete all data',
-        subtitle:
-          "Erases your log, photos, settings, key and reminders from this phone. It can't reach files you shared, data sent to an AI provider, or Health Connect's own records.",
+        text: "Erases your log, photos, settings, key and reminders from this phone. It can't reach files you shared, data sent to an AI provider, or Health Connect's own records.",
       },
     ],
   },

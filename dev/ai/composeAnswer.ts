@@ -20,8 +20,9 @@ function formatMean(rows: MetricRows, metric: MetricDescription, index: number):
   const cells = rows.map((row) => row.split(',')[index + 1]).filter(Boolean);
   if (cells.length === 0) return null;
   const value = mean(cells.map(Number));
-  if (metric.unit === 'min') return formatDuration(value);
-  return `${Number(value.toFixed(value < 100 ? 1 : 0))} ${metric.unit}`.trim();
+  if (metric.unit === 'minutes') return formatDuration(value);
+  const unit = metric.unit.replace(/^\d to/, 'of');
+  return `${Number(value.toFixed(value < 100 ? 1 : 0))} ${unit}`;
 }
 
 function describeMetrics(input: ChatInput, metricIds: string[]): string[] {

@@ -11,20 +11,15 @@ export function describeAiConsent(host: string | null): string {
   );
 }
 
-/** A row for a `ListGroup`. Without a provider, turning it on opens Settings > AI. */
-export function AiConsentToggle({
-  onProviderMissing,
-}: {
-  onProviderMissing?: () => void;
-}): ReactNode {
+/** A row for a `ListGroup`. Without a provider, turning it on opens the provider form. */
+export function AiConsentToggle(): ReactNode {
   const router = useRouter();
   const { status, host } = useAiAccess();
   const updateSettings = useUpdateSettings();
 
   const changeConsent = (isOn: boolean): void => {
     if (host) void updateSettings({ aiConsent: isOn, aiConsentHost: isOn ? host : null });
-    else if (onProviderMissing) onProviderMissing();
-    else router.push('/settings/ai');
+    else router.push('/settings/ai-provider');
   };
 
   return (

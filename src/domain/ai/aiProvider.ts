@@ -58,6 +58,12 @@ export function getProviderHost(provider: AiProvider): string {
   return new URL(provider.baseUrl).host;
 }
 
+/** Returns the host of a typed address, or null if the address is not valid. */
+export function findAddressHost(address: string): string | null {
+  const baseUrl = baseUrlSchema.safeParse(address).data;
+  return baseUrl ? new URL(baseUrl).host : null;
+}
+
 export type AiAccess =
   | { status: 'unconfigured'; provider: null; host: null }
   | { status: 'off' | 'on'; provider: AiProvider; host: string };

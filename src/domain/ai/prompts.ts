@@ -16,7 +16,7 @@ const MEAL_RULES = [
 ];
 
 const LOG_RULES = [
-  'Each row is a date, then one value per entry of metrics, in that order and unit. An empty value was not recorded and is not zero. Sleep is dated by the morning on which it ended.',
+  'Each row is a date, then one value per entry of metrics, in that order and in the stated unit, whatever the id suggests. Today is incomplete. An empty value was not recorded and is not zero. Sleep is dated by the morning on which it ended.',
   'candidatePatterns were computed on the phone; lagDays 1 means that the outcome came a day later. Those graded weak are probably chance: say so if you mention one.',
 ];
 

@@ -1,0 +1,58 @@
+import { listMetricIds, type DailyValues } from '../metrics/dailyValues';
+import { getMetric, type MetricId } from '../metrics/metric';
+import type { GradedPair } from '../patterns/pattern';
+import { normalizeLabel } from '../text/labels';
+
+const MAX_FREQUENT_FOOD_COUNT = 15;
+const MIN_FREQUENT_FOOD_DAY_COUNT = 3;
+
+interface RankingInput {
+  recentValues: DailyValues;
+  olderValues: readonly DailyValues[];
+  candidatePatterns: readonly GradedPair[];
+  question: string;
+}
+
+function splitWords(text: string): string {
+  return ` ${normalizeLabel(text).replace(/[\s!-/:-@]+/g, ' ')} `;
+}
+
+/** Matches whole words, also in the plural: "eggs" names Egg, but "price" does not name Rice. */
+function isNamedIn(questionWords: string, id: MetricId): boolean {
+  const label = splitWords(getMetric(id).label).trimEnd();
+  return [' ', 's ', 'es '].some((ending) => questionWords.includes(label + ending));
+}
+
+/**
+ * Returns the metrics worth sending, most useful first: those that the question names, those in
+ * shown patterns, the fixed ones, tags and frequent foods, and those in weak patterns.
+ */
+export function rankMetrics(input: RankingInput): MetricId[] {
+  const { recentValues, olderValues, candidatePatterns, question } = input;
+  const ids = [...new Set([recentValues, ...olderValues].flatMap(listMetricIds))];
+  const dayCounts = new Map(ids.map((id) => [id, recentValues.series[id]?.filter(Boolean).length]));
+  const getDayCount = (id: MetricId): number => dayCounts.get(id) ?? 0;
+  const familyIds = ids
+    .filter((id) => getMetric(id).family !== null)
+    .sort((a, b) => getDayCount(b) - getDayCount(a));
+  const isFood = (id: MetricId): boolean => getMetric(id).family === 'food';
+  const listPatternIds = (isWeak: boolean): MetricId[] =>
+    candidatePatterns
+      .filter((pattern) => (pattern.evidenceGrade === 'weak') === isWeak)
+      .flatMap((pattern) => [pattern.predictor, pattern.outcome]);
+  const questionWords = splitWords(question);
+
+  return [
+    ...new Set([
+      ...ids.filter((id) => isNamedIn(questionWords, id)),
+      ...listPatternIds(false),
+      ...ids.filter((id) => getMetric(id).family === null),
+      ...familyIds.filter((id) => getMetric(id).family === 'trigger'),
+      ...familyIds
+        .filter((id) => isFood(id) && getDayCount(id) >= MIN_FREQUENT_FOOD_DAY_COUNT)
+        .slice(0, MAX_FREQUENT_FOOD_COUNT),
+      ...familyIds.filter((id) => !isFood(id)),
+      ...listPatternIds(true),
+    ]),
+  ];
+}

@@ -77,7 +77,7 @@ const MIN_CORRELATION = 0.2;
  * weeks, when no z-score is within reach, and the second for a link just short of `strong`.
  */
 const PRELIMINARY_RULES = [
-  { minCorrelation: 0.75, minZScore: 0 },
+  { minCorrelation: 0.8, minZScore: 0 },
   { minCorrelation: 0.55, minZScore: 2.4 },
 ];
 /** Keeps a link that is only the weekend or a trend from being `preliminary`. */

@@ -80,11 +80,15 @@ function testHypothesis(hypothesis: Hypothesis, context: ScanContext): Link | nu
 /** Adds link to patterns, unless a stronger pattern already stands for it. */
 function mergeLink(link: Link, patterns: Pattern[], context: ScanContext): void {
   const { predictor, outcome, lagDays, evidenceGrade, correlation, days, comparison } = link;
-  const coveredPairs = patterns.flatMap(listCoveredPairs);
-  if (coveredPairs.some((pair) => isPairOf(pair, predictor, outcome))) return;
-
   const pair = { predictor, outcome, lagDays };
-  const explanation = patterns.find((pattern) => isExplainedBy(pair, pattern, context.getAdjusted));
+  const isRepeated = (other: MetricPair): boolean =>
+    other.predictor === predictor && other.outcome === outcome;
+  if (patterns.flatMap(listCoveredPairs).some(isRepeated)) return;
+
+  const explanation = patterns.find(
+    (pattern) =>
+      isPairOf(pattern, predictor, outcome) || isExplainedBy(pair, pattern, context.getAdjusted),
+  );
   if (explanation) {
     explanation.overlappingPairs.push(pair);
     return;

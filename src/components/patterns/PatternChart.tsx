@@ -9,7 +9,7 @@ import { describeLag } from '../../domain/patterns/metricPhrases';
 import type { Pattern } from '../../domain/patterns/pattern';
 import { buildPatternPlot, type PatternPlot } from '../../domain/patterns/patternPlot';
 import { SPACING, useColors, type ForegroundColor } from '../../theme';
-import { AxisLabel, GridLines, ValueLabels } from '../charts/ChartAxes';
+import { GridLines, ValueLabels } from '../charts/ChartAxes';
 import { AppText, Card } from '../ui';
 
 const PLOT_HEIGHT = 200;
@@ -99,7 +99,14 @@ export function PatternChart({ pattern }: { pattern: Pattern }): ReactNode {
           <View style={[styles.xLabels, plot.xLabels && styles.tickLabels]}>
             {plot.xLabels?.map((label) => (
               <View key={label} style={styles.tickLabel}>
-                <AxisLabel text={label} color="textMuted" />
+                <AppText
+                  variant="caption"
+                  color="textMuted"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1}
+                >
+                  {label}
+                </AppText>
               </View>
             )) ??
               [low, high].map(({ label }) => (

@@ -1,0 +1,57 @@
+import type { Locator, Page } from '@playwright/test';
+import { openApp, test } from '../e2e/preview';
+import { captureState } from './captureState';
+
+/** Scrolls a section's title to the top, so that the picture shows what lies under it. */
+async function captureSection(page: Page, name: string, title: string) {
+  const heading: Locator = page.getByRole('heading', { name: title });
+  await heading.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  await captureState(page, name, heading);
+}
+
+test('insights of an empty log', async ({ page }) => {
+  await openApp(page, 'empty', '/insights');
+  await page.getByTestId('insights.progress').waitFor();
+  await captureState(page, 'insights-empty');
+  await page.getByTestId('insights.topic.gut').click();
+  await captureState(page, 'affects-empty', page.getByTestId('affects.empty'));
+});
+
+test('insights in the first weeks', async ({ page }) => {
+  await openApp(page, 'week', '/insights');
+  await page.getByTestId('insights.progress').waitFor();
+  await captureState(page, 'insights-week');
+  await page.getByTestId('insights.topic.mood').click();
+  await page.getByTestId('affects.morePending').waitFor();
+  await captureState(page, 'affects-week');
+});
+
+test('insights with patterns', async ({ page }) => {
+  await openApp(page, 'demo', '/insights');
+  await page.getByTestId('insights.topic.gut').waitFor();
+  await captureState(page, 'insights-patterns');
+  await captureSection(page, 'insights-weekly-summary', 'What affects my…');
+
+  await page.getByTestId('insights.topic.gut').click();
+  await page.getByTestId('affects.unlinked.meal').waitFor();
+  await captureState(page, 'affects-linked');
+  await captureSection(page, 'affects-unlinked', 'Checked, no link found');
+});
+
+test('pattern detail', async ({ page }) => {
+  await openApp(page, 'demo', '/insights');
+  await page.getByTestId('pattern.card.caffeineMg.sleepMinutes').click();
+  await page.getByTestId('pattern.plot').waitFor();
+  await captureState(page, 'pattern-scatter', page.getByTestId('pattern.plot'));
+  await captureSection(page, 'pattern-explanation', 'How this was found');
+  await captureSection(page, 'pattern-days', 'The days behind it');
+
+  await page.getByTestId('header.back').click();
+  await page.getByTestId('pattern.card.trigger.dairy.bloating').click();
+  await captureState(page, 'pattern-columns', page.getByTestId('pattern.plot'));
+});
+
+test('pattern that no longer exists', async ({ page }) => {
+  await openApp(page, 'empty', '/pattern?predictor=caffeineMg&outcome=sleepMinutes');
+  await captureState(page, 'pattern-missing', page.getByTestId('pattern.missing'));
+});

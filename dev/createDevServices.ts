@@ -4,10 +4,12 @@ import { createDatabase } from '../src/db/database';
 import type { AiProvider } from '../src/domain/ai/aiProvider';
 import { createStore, type Store } from '../src/domain/createStore';
 import { createHttpAiClient } from '../src/services/ai/httpAiClient';
+import { createExpoCamera } from '../src/services/camera/expoCamera';
 import type { Services } from '../src/usecases/services';
 import { FakeHealthHub } from '../test/FakeHealthHub';
 import { createFakeAiClient, FAKE_AI_PROVIDER, type FakeAiClient } from './FakeAiClient';
 import { AdjustableClock } from './fakes/AdjustableClock';
+import { createFakeCamera, type FakeCamera } from './fakes/FakeCamera';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { FakeDeviceLock } from './fakes/FakeDeviceLock';
 import { FakeFileSharer } from './fakes/FakeFileSharer';
@@ -15,6 +17,7 @@ import { FakeFileStore } from './fakes/FakeFileStore';
 import { FakePdfPrinter } from './fakes/FakePdfPrinter';
 import { FakeReminderScheduler } from './fakes/FakeReminderScheduler';
 import { FakeSecretStore } from './fakes/FakeSecretStore';
+import { FakeSpeechRecognizer } from './fakes/FakeSpeechRecognizer';
 import { FakeSystemTheme } from './fakes/FakeSystemTheme';
 import { SqlFaultInjector } from './fakes/SqlFaultInjector';
 
@@ -34,6 +37,8 @@ export interface DevServices extends Services {
   aiClient: FakeAiClient;
   bundledAiProvider: Store<AiProvider | null>;
   secretStore: FakeSecretStore;
+  speechRecognizer: FakeSpeechRecognizer;
+  camera: FakeCamera;
 }
 
 export function createDevServices(): DevServices {
@@ -58,5 +63,8 @@ export function createDevServices(): DevServices {
     aiClient: createFakeAiClient({ delayMs: 900, realClient: createHttpAiClient() }),
     bundledAiProvider: createStore<AiProvider | null>(FAKE_AI_PROVIDER),
     secretStore: new FakeSecretStore(),
+    speechRecognizer: new FakeSpeechRecognizer(350),
+    // A browser capture is not a file, so there is nothing to delete.
+    camera: createFakeCamera(createExpoCamera(() => undefined)),
   };
 }

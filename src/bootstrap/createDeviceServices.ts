@@ -3,6 +3,7 @@ import { createDatabase } from '../db/database';
 import { createStore } from '../domain/createStore';
 import { readBundledAiProvider } from '../services/ai/bundledAiProvider';
 import { createHttpAiClient } from '../services/ai/httpAiClient';
+import { deviceCamera } from '../services/camera/deviceCamera';
 import { createDeviceDateTimePicker } from '../services/dateTimePicker';
 import { androidDeviceLock } from '../services/deviceLock';
 import { deviceFileSharer } from '../services/fileSharer';
@@ -12,6 +13,7 @@ import { createDeviceNetworkStatus } from '../services/networkStatus';
 import { devicePdfPrinter } from '../services/pdfPrinter';
 import { createDeviceReminderScheduler } from '../services/reminderScheduler';
 import { deviceSecretStore } from '../services/secretStore';
+import { createDeviceSpeechRecognizer } from '../services/speech/deviceSpeechRecognizer';
 import { deviceSystemTheme } from '../services/systemTheme';
 import type { Services } from '../usecases/services';
 import { createCoreServices } from './createCoreServices';
@@ -33,5 +35,7 @@ export function createDeviceServices(): Services {
     aiClient: createHttpAiClient(),
     bundledAiProvider: createStore(readBundledAiProvider()),
     secretStore: deviceSecretStore,
+    speechRecognizer: createDeviceSpeechRecognizer(coreServices.locale.languageTag),
+    camera: deviceCamera,
   };
 }

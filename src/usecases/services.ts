@@ -3,6 +3,7 @@ import type { AiProvider } from '../domain/ai/aiProvider';
 import type { ReadonlyStore } from '../domain/createStore';
 import type { DeviceLocale } from '../domain/locale';
 import type { AiClient } from '../services/ai/aiClient';
+import type { Camera } from '../services/camera/camera';
 import type { Clock } from '../services/clock';
 import type { DateTimePicker } from '../services/dateTimePicker';
 import type { DeviceLock } from '../services/deviceLock';
@@ -16,6 +17,7 @@ import type { PdfPrinter } from '../services/pdfPrinter';
 import type { ReminderScheduler } from '../services/reminderScheduler';
 import type { SecretStore } from '../services/secretStore';
 import type { SettingsStore } from '../services/settingsStore';
+import type { SpeechRecognizer } from '../services/speech/speechRecognizer';
 import type { SystemTheme } from '../services/systemTheme';
 import type { SyncRunner } from './health/syncRunner';
 import type { JobRunner } from './jobRunner';
@@ -43,4 +45,6 @@ export interface Services {
   aiClient: AiClient;
   bundledAiProvider: ReadonlyStore<AiProvider | null>;
   secretStore: SecretStore;
+  speechRecognizer: SpeechRecognizer;
+  camera: Camera;
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Database as SqlJsConnection } from 'sql.js';
 import { createFakeAiClient, FAKE_AI_PROVIDER, type FakeAiClient } from '../../dev/FakeAiClient';
+import { createFakeCamera, type FakeCamera } from '../../dev/fakes/FakeCamera';
 import { FakeDateTimePicker } from '../../dev/fakes/FakeDateTimePicker';
 import { FakeDeviceLock } from '../../dev/fakes/FakeDeviceLock';
 import { FakeFileSharer } from '../../dev/fakes/FakeFileSharer';
@@ -8,6 +9,7 @@ import { FakeFileStore } from '../../dev/fakes/FakeFileStore';
 import { FakePdfPrinter } from '../../dev/fakes/FakePdfPrinter';
 import { FakeReminderScheduler } from '../../dev/fakes/FakeReminderScheduler';
 import { FakeSecretStore } from '../../dev/fakes/FakeSecretStore';
+import { FakeSpeechRecognizer } from '../../dev/fakes/FakeSpeechRecognizer';
 import { FakeSystemTheme } from '../../dev/fakes/FakeSystemTheme';
 import { SqlFaultInjector } from '../../dev/fakes/SqlFaultInjector';
 import { createDatabase } from '../../src/db/database';
@@ -45,6 +47,8 @@ export interface TestServices extends Services {
   aiClient: FakeAiClient;
   bundledAiProvider: Store<AiProvider | null>;
   secretStore: FakeSecretStore;
+  speechRecognizer: FakeSpeechRecognizer;
+  camera: FakeCamera;
 }
 
 export interface TestServicesOptions {
@@ -94,5 +98,7 @@ export async function createTestServices(options: TestServicesOptions = {}): Pro
     aiClient: createFakeAiClient(),
     bundledAiProvider: createStore<AiProvider | null>(FAKE_AI_PROVIDER),
     secretStore: new FakeSecretStore(),
+    speechRecognizer: new FakeSpeechRecognizer(),
+    camera: createFakeCamera(),
   };
 }

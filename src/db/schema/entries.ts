@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { ENTRY_TYPES } from '../../domain/dimensions';
 import {
@@ -40,15 +41,23 @@ const entryIdColumn = {
     .references(() => entries.id, { onDelete: 'cascade' }),
 };
 
-export const meals = sqliteTable('meals', {
-  ...entryIdColumn,
-  name: text('name').notNull(),
-  mealType: text('meal_type', { enum: MEAL_TYPES }).notNull(),
-  items: text('items', { mode: 'json' }).$type<MealItem[]>().notNull(),
-  triggerTags: text('trigger_tags', { mode: 'json' }).$type<string[]>().notNull(),
-  photoFileName: text('photo_file_name'),
-  guidance: text('guidance'),
-});
+export const meals = sqliteTable(
+  'meals',
+  {
+    ...entryIdColumn,
+    name: text('name').notNull(),
+    mealType: text('meal_type', { enum: MEAL_TYPES }).notNull(),
+    items: text('items', { mode: 'json' }).$type<MealItem[]>().notNull(),
+    triggerTags: text('trigger_tags', { mode: 'json' }).$type<string[]>().notNull(),
+    photoFileName: text('photo_file_name'),
+    guidance: text('guidance'),
+  },
+  (table) => [
+    index('meals_with_photo')
+      .on(table.photoFileName)
+      .where(sql`photo_file_name is not null`),
+  ],
+);
 
 export const moods = sqliteTable('moods', {
   ...entryIdColumn,

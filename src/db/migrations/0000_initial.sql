@@ -99,6 +99,7 @@ CREATE TABLE `meals` (
 	FOREIGN KEY (`entry_id`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE INDEX `meals_with_photo` ON `meals` (`photo_file_name`) WHERE photo_file_name is not null;--> statement-breakpoint
 CREATE TABLE `moods` (
 	`entry_id` text PRIMARY KEY NOT NULL,
 	`mood` integer NOT NULL,

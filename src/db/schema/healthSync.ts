@@ -7,11 +7,8 @@ import { HEALTH_TYPES } from '../../domain/health/healthTypes';
 export const syncStates = sqliteTable('sync_states', {
   type: text('type', { enum: HEALTH_TYPES }).primaryKey(),
   changesToken: text('changes_token').notNull(),
-  /** Every change up to this date has been applied. */
   syncedDate: text('synced_date').notNull(),
-  /** The first date that has been read or is part of the unread range. */
-  earliestDate: text('earliest_date').notNull(),
-  /** The dates that remain to be read. A null start means none, and a null end means today. */
+  firstSyncDate: text('first_sync_date').notNull(),
   unreadStartDate: text('unread_start_date'),
   unreadEndDate: text('unread_end_date'),
 });
@@ -30,7 +27,7 @@ export const recordLinks = sqliteTable(
   ],
 );
 
-/** `id` is the hub's record id, or `<type>:<localDate>` for a whole day. */
+/** `id` is the hub's record id, the id of a day's steps, or `day:<type>:<localDate>`. */
 export const skippedRecords = sqliteTable('skipped_records', {
   id: text('id').primaryKey(),
   type: text('type', { enum: HEALTH_TYPES }).notNull(),

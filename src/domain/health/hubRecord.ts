@@ -38,3 +38,9 @@ export function resolveHubTime(time: HubTime, getOffsetMinutes: GetOffsetMinutes
     offsetMinutes: time.offsetMinutes ?? getOffsetMinutes(Date.parse(time.instant)),
   };
 }
+
+/** Returns the last millisecond of an interval record: one that ends at midnight excludes that day. */
+export function getLastTime(record: HubRecord, getOffsetMinutes: GetOffsetMinutes): ZonedTime {
+  const instant = new Date(Date.parse(record.end.instant) - 1).toISOString();
+  return resolveHubTime({ ...record.end, instant }, getOffsetMinutes);
+}

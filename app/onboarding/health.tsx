@@ -1,0 +1,1 @@
+export { HealthOnboardingScreen as default } from '../../src/components/health/HealthOnboardingScreen';

@@ -1,0 +1,1 @@
+export { HealthSettingsScreen as default } from '../../src/components/health/HealthSettingsScreen';

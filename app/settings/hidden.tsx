@@ -1,0 +1,1 @@
+export { HiddenEntriesScreen as default } from '../../src/components/health/HiddenEntriesScreen';

@@ -1,0 +1,57 @@
+import { listDates, type LocalDate } from '../dates/localDate';
+import {
+  getLocalDate,
+  resolveWallClockTime,
+  type GetOffsetMinutes,
+  type ZonedTime,
+} from '../dates/zonedTime';
+import { getLastTime, resolveHubTime, type HubRecord, type TimeWindow } from './hubRecord';
+import { getRangeWindow } from './syncState';
+
+export interface StepDay {
+  localDate: LocalDate;
+  /** The offset at which the day was lived; null uses the device's zone. */
+  offsetMinutes: number | null;
+}
+
+export function getStepsId(localDate: LocalDate): string {
+  return `steps:${localDate}`;
+}
+
+/** Returns each date that a record touches, with the offset of its first record. */
+export function listStepDays(
+  records: readonly HubRecord[],
+  getOffsetMinutes: GetOffsetMinutes,
+): StepDay[] {
+  const daysByDate = new Map<LocalDate, StepDay>();
+  for (const record of records) {
+    const startDate = getLocalDate(resolveHubTime(record.start, getOffsetMinutes));
+    const endDate = getLocalDate(getLastTime(record, getOffsetMinutes));
+    for (const localDate of endDate > startDate ? listDates({ startDate, endDate }) : [startDate]) {
+      if (daysByDate.has(localDate)) continue;
+      daysByDate.set(localDate, { localDate, offsetMinutes: record.start.offsetMinutes });
+    }
+  }
+  return [...daysByDate.values()];
+}
+
+/**
+ * Returns the day's midnight and its window to the next midnight, which may lie in the future.
+ * The device's zone applies if it had the day's offset, so that a DST day has 23 or 25 hours.
+ */
+export function resolveStepDay(
+  { localDate, offsetMinutes }: StepDay,
+  getDeviceOffsetMinutes: GetOffsetMinutes,
+): { midnight: ZonedTime; window: TimeWindow } {
+  const range = { startDate: localDate, endDate: localDate };
+  const { startAt, endAt } = getRangeWindow(range, getDeviceOffsetMinutes);
+  const deviceOffsets = [startAt, endAt].map((bound) => getDeviceOffsetMinutes(Date.parse(bound)));
+  const getOffsetMinutes =
+    offsetMinutes === null || deviceOffsets.includes(offsetMinutes)
+      ? getDeviceOffsetMinutes
+      : () => offsetMinutes;
+  return {
+    midnight: resolveWallClockTime(localDate, 0, getOffsetMinutes),
+    window: getRangeWindow(range, getOffsetMinutes),
+  };
+}

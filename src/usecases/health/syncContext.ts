@@ -1,0 +1,36 @@
+import type { Transaction } from '../../db/database';
+import type { HealthType } from '../../domain/health/healthTypes';
+import type { HubRecord } from '../../domain/health/hubRecord';
+import type { Services } from '../services';
+
+/** What the steps of one type's sync share. */
+export interface SyncContext extends Pick<Services, 'database' | 'healthHub' | 'clock'> {
+  type: HealthType;
+  signal: AbortSignal;
+  /** Call it after a write that screens can show. */
+  markLogChanged: () => void;
+}
+
+export interface HubPage {
+  records: readonly HubRecord[];
+  /** Disjoint from the ids of `records`. */
+  deletedRecordIds: readonly string[];
+}
+
+/** Writes a page that is already read from the hub. */
+export type WritePage = (transaction: Transaction) => Promise<void>;
+
+/** Starts a hub call, unless the signal is aborted, and rejects as soon as it aborts. */
+export function callHub<Result>(
+  signal: AbortSignal,
+  runCall: () => Promise<Result>,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const rejectAsAborted = (): void => reject(new Error('sync was aborted'));
+    if (signal.aborted) return rejectAsAborted();
+    signal.addEventListener('abort', rejectAsAborted);
+    void runCall()
+      .then(resolve, reject)
+      .finally(() => signal.removeEventListener('abort', rejectAsAborted));
+  });
+}

@@ -22,7 +22,7 @@ export const BACKUP_VERSION = 1;
 
 const photoSchema = z.object({
   fileName: mealSchema.shape.photoFileName.unwrap(),
-  base64: z.string(),
+  base64: z.string().refine((text) => !/[^A-Za-z0-9+/=]/.test(text)),
 });
 
 /** The record schema of each section, in file order. */

@@ -1,0 +1,156 @@
+import { format } from 'date-fns';
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { parseCsvText } from '../../../test/helpers/parseCsvText';
+import { readFixture } from '../../../test/helpers/readFixture';
+import { InvalidFileError } from './InvalidFileError';
+import { BUILT_IN_MOOD_SCORES, countMoodLabels, findMoodScore } from './moodLabels';
+
+const FIXTURE = readFixture('import/daylio.csv').toString();
+const HEADER = 'full_date,time,mood,activities,note';
+
+const parseMoods = (text) => parseCsvText(text).labeledMoods;
+const parseRows = (...rows) => parseCsvText([HEADER, ...rows].join('\n'));
+const parseDates = (...dates) =>
+  parseRows(...dates.map((date) => `"${date}",10:00,good`)).labeledMoods.map((m) => m.localDate);
+
+test('reads times, factors, titles, scales and formatted notes', () => {
+  expect(parseMoods(FIXTURE).slice(0, 3)).toMatchObject([
+    {
+      startAt: '2026-03-29T19:40:00.000Z',
+      factors: ['friends', 'board games / cards'],
+      note: 'Game night\nWe won, twice\nHome late <3',
+      energy: null,
+      stress: null,
+    },
+    { moodLabel: 'Wobbly', note: 'Stress: 3/5\nSleep Time: 7:30' },
+    { localDate: '2026-03-14', startAt: '2026-03-13T23:15:00.000Z' },
+  ]);
+});
+
+test('groups labels regardless of case and spaces', () => {
+  expect(countMoodLabels(parseMoods(FIXTURE))).toContainEqual({
+    key: 'wobbly',
+    label: 'Wobbly',
+    entryCount: 2,
+  });
+});
+
+test.each([
+  ['Rad ', 5],
+  ['così così', 3],
+  ['mauvais', 2],
+  ['lausig', 1],
+  ['constructor', null],
+])('the label %j has the score %s', (label, expected) => {
+  expect(findMoodScore(label, BUILT_IN_MOOD_SCORES)).toBe(expected);
+});
+
+test.each(['April 12', '12 April', '12. Apr', '12-Apr', '12 aprile', '12 avril'])(
+  'the 2018 export has its date in the year and in %j',
+  (date) => {
+    const text = `year,date,weekday,time,mood,activities,note\n2018,${date},Thu,1:49 PM,good,,`;
+
+    expect(parseMoods(text)).toMatchObject([{ localDate: '2018-04-12' }]);
+  },
+);
+
+test.each([
+  ['21:10', '21:10'],
+  ['8:13:00', '08:13'],
+  ['12:00 AM', '00:00'],
+  ['12:30\u202fPM', '12:30'],
+  ['6:50\u00a0p.m.', '18:50'],
+])('the time %j is %s', (time, expected) => {
+  expect(parseRows(`2026-01-05,${time},good`).labeledMoods[0].id).toContain(`T${expected}:`);
+});
+
+test('identical rows get distinct ids', () => {
+  const row = '2026-01-05,10:00,good';
+
+  expect(new Set(parseRows(row, row).labeledMoods.map(({ id }) => id)).size).toBe(2);
+});
+
+test('lists each unreadable row with its number and reason', () => {
+  const { labeledMoods, skippedRows } = parseRows(
+    '2026-01-05,10:00,good,,"two\nlines"',
+    '2026-02-30,10:00,good',
+    '2026-01-06,25:00,good',
+    '2026-01-07,10:00,',
+    '2026-04-09,10:00,good',
+    '2026-01-08,10:00,good,,an unquoted, comma',
+    '46110,10:00,good',
+  );
+
+  expect(labeledMoods).toHaveLength(1);
+  expect(skippedRows.map(({ rowNumber, reason }) => `${rowNumber} ${reason}`)).toEqual([
+    "3 “2026-02-30” isn't a date like 2026-04-08.",
+    "4 “25:00” isn't a time like 21:10 or 9:10 pm.",
+    '5 It has no mood.',
+    '6 It is in the future.',
+    '7 It has 6 cells, but the header has 5.',
+    expect.stringContaining("8 “46110” is a spreadsheet's day number"),
+  ]);
+});
+
+test('a spreadsheet re-save gives the same entries', () => {
+  const [header, ...rows] = Papa.parse(FIXTURE.trim()).data;
+  const layouts = fc.record({
+    delimiter: fc.constantFrom(',', ';', '\t'),
+    newline: fc.constantFrom('\n', '\r\n', '\r'),
+    quotes: fc.boolean(),
+    prefix: fc.constantFrom('', '\ufeff'),
+    titleRows: fc.constantFrom([], [['My moods'], ['']]),
+    changeHeader: fc.constantFrom(String, (name) => name.toUpperCase().replace('_', ' ')),
+    datePattern: fc.constantFrom(
+      ...['yyyy-MM-dd', 'yyyy/M/d', 'dd.MM.yyyy', 'dd.MM.yy', 'dd/MM/yyyy', 'M/d/yy'],
+      ...['d-MMM-yy', 'MMMM d, yyyy', "yyyy-MM-dd '00:00:00'"],
+    ),
+  });
+  fc.assert(
+    fc.property(layouts, ({ prefix, titleRows, changeHeader, datePattern, ...options }) => {
+      const dataRows = rows.flatMap(([date, ...cells]) => [
+        [format(new Date(`${date}T12:00`), datePattern), ...cells],
+        header.map(() => ''),
+      ]);
+      const text = Papa.unparse([...titleRows, header.map(changeHeader), ...dataRows], options);
+
+      expect(parseCsvText(prefix + text)).toEqual(parseCsvText(FIXTURE));
+    }),
+  );
+});
+
+test('one date that fits a single order decides the whole column', () => {
+  expect(parseDates('01/02/2026', '01/13/2026')).toEqual(['2026-01-02', '2026-01-13']);
+  expect(parseDates('01/02/2026', '13/01/2026')).toEqual(['2026-02-01', '2026-01-13']);
+});
+
+test.each([[['01/02/2026', '03/02/2026']], [['13/01/2026', '01/13/2026']]])(
+  'the dates %j are refused as ambiguous',
+  (dates) => {
+    expect(() => parseDates(...dates)).toThrow(`“${dates[0]}” in row 2 have the day or the month`);
+  },
+);
+
+test.each([
+  ['an unclosed quote', `${HEADER}\n2026-01-05,10:00,good,,"cut of`, /quotation mark in row 2/],
+  ['a repeated column', `${HEADER},Mood\n`, /Two columns are named “mood”/],
+  ['no rows', HEADER, /nothing to import/],
+  ['other columns', 'day,steps\n2026-01-05,9000', /columns full_date, time and mood/],
+  ['a legacy encoding', Buffer.from(FIXTURE, 'latin1'), /isn't UTF-8/],
+])('a file with %s is refused with its cause', (_title, content, expectedMessage) => {
+  expect(() => parseCsvText(content)).toThrow(expectedMessage);
+});
+
+test('arbitrary rows are imported, skipped or refused, and never crash', () => {
+  const cells = fc.oneof(fc.string(), fc.constantFrom('2026-01-05', '1/2/26', '10:00', '"', '\n'));
+  fc.assert(
+    fc.property(fc.array(cells), (row) => {
+      try {
+        expect(parseRows(row.join(',')).format).toBe('daylio');
+      } catch (error) {
+        expect(error).toBeInstanceOf(InvalidFileError);
+      }
+    }),
+  );
+});

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { MEAL_TYPES } from '../../domain/entries/entryDetails';
 import type { EntryFormContext } from '../../domain/forms/entryForm';
@@ -7,18 +7,23 @@ import {
   applyMealSuggestion,
   createMealFormSchema,
   createMealFormValues,
+  mergeMealContent,
 } from '../../domain/forms/mealForm';
 import type { MealContent } from '../../domain/meals/mealContent';
 import { suggestMeals } from '../../domain/meals/mealSuggestions';
 import { capitalizeLabel } from '../../domain/text/labels';
+import { useIncomingMealDraft } from '../../hooks/meal/useMealDraft';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { EntryFormScreen } from '../forms/EntryFormScreen';
 import { TagPicker } from '../forms/fields/TagPicker';
 import { FormField } from '../forms/FormField';
 import { TimeHeader } from '../forms/TimeHeader';
-import { Section, SegmentedControl } from '../ui';
+import { Badge, Section, SegmentedControl } from '../ui';
+import { CaptureButtons } from './CaptureButtons';
 import { MealItemList } from './MealItemList';
 import { MealNameField } from './MealNameField';
+import { MealPhoto } from './MealPhoto';
+import { SavedMealGuidance } from './SavedMealGuidance';
 
 const MEAL_TYPE_OPTIONS = MEAL_TYPES.map((value) => ({ value, label: capitalizeLabel(value) }));
 
@@ -28,6 +33,15 @@ export function MealForm({ context }: { context: EntryFormContext<'meal'> }): Re
   const form = useRecordForm(createMealFormSchema, createMealFormValues(context));
   const { control } = form;
   const mealType = useWatch({ control, name: 'details.mealType' });
+  const [draftLabel, setDraftLabel] = useState<string | null>(null);
+
+  useIncomingMealDraft((draft) => {
+    const details = mergeMealContent(form.getValues('details'), draft, formatter);
+    form.setValue('details', details, { shouldDirty: true });
+    form.setValue('source', draft.source);
+    if (draft.photo) form.setValue('newPhoto', draft.photo, { shouldDirty: true });
+    if (draft.items.length > 0) setDraftLabel(draft.isFromAi ? 'AI draft' : 'Draft');
+  });
 
   const selectSuggestion = (meal: MealContent): void => {
     const details = applyMealSuggestion(form.getValues('details'), meal, formatter);
@@ -43,6 +57,7 @@ export function MealForm({ context }: { context: EntryFormContext<'meal'> }): Re
       header={<TimeHeader title="Meal" />}
       onFinish={entry ? undefined : returnToToday}
     >
+      <CaptureButtons />
       <FormField control={control} name="details.mealType">
         {(field) => (
           <SegmentedControl
@@ -62,7 +77,7 @@ export function MealForm({ context }: { context: EntryFormContext<'meal'> }): Re
           />
         )}
       </FormField>
-      <Section title="Items">
+      <Section title="Items" accessory={draftLabel && <Badge label={`${draftLabel} · check before saving`} />}>
         <FormField control={control} name="details.items">
           {(field) => <MealItemList {...field} recentMeals={recentEntries} />}
         </FormField>
@@ -79,6 +94,8 @@ export function MealForm({ context }: { context: EntryFormContext<'meal'> }): Re
           )}
         </FormField>
       </Section>
+      <MealPhoto />
+      {entry && <SavedMealGuidance meal={entry} />}
     </EntryFormScreen>
   );
 }

@@ -4,7 +4,8 @@ import type { DetailsOf, EntryDraft } from '../entries/entry';
 import { mealItemSchema, mealSchema, type MealItem, type MealType } from '../entries/entryDetails';
 import { TRIGGER_TAGS } from '../entries/entryLabels';
 import type { Formatter } from '../format/formatter';
-import type { MealContent } from '../meals/mealContent';
+import { isSameMeal, type MealContent } from '../meals/mealContent';
+import type { MealDraft, NewPhoto } from '../meals/mealDraft';
 import { normalizeLabel } from '../text/labels';
 import {
   createCommonValues,
@@ -47,9 +48,8 @@ const detailsInputSchema = z
 type MealDetailsInput = z.input<typeof detailsInputSchema>;
 
 export interface MealFormValues extends EntryFormValues<MealDetailsInput> {
-  source: 'manual' | 'voice' | 'photo';
-  /** A photo taken for this form. It exists in memory only, unless it is kept. */
-  newPhoto: { jpegBase64: string; isKept: boolean } | null;
+  source: 'manual' | MealDraft['source'];
+  newPhoto: NewPhoto | null;
 }
 
 export const createMealFormSchema: CreateFormSchema<
@@ -131,4 +131,9 @@ export function applyMealSuggestion(
   const listedKeys = details.items.map((item) => normalizeLabel(item.name));
   const items = meal.items.filter((item) => !listedKeys.includes(normalizeLabel(item.name)));
   return mergeMealContent({ ...details, name: '' }, { ...meal, items }, formatter);
+}
+
+export function isMealUnchanged(details: MealDetailsInput, meal: DetailsOf<'meal'>): boolean {
+  const editedMeal = detailsInputSchema.safeParse(details).data;
+  return editedMeal !== undefined && isSameMeal(editedMeal, meal);
 }

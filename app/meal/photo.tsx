@@ -1,0 +1,1 @@
+export { PhotoMealScreen as default } from '../../src/components/meal/PhotoMealScreen';

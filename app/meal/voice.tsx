@@ -1,0 +1,1 @@
+export { VoiceMealScreen as default } from '../../src/components/meal/VoiceMealScreen';

@@ -77,7 +77,10 @@ export function MealForm({ context }: { context: EntryFormContext<'meal'> }): Re
           />
         )}
       </FormField>
-      <Section title="Items" accessory={draftLabel && <Badge label={`${draftLabel} · check before saving`} />}>
+      <Section
+        title="Items"
+        accessory={draftLabel && <Badge label={`${draftLabel} · check before saving`} />}
+      >
         <FormField control={control} name="details.items">
           {(field) => <MealItemList {...field} recentMeals={recentEntries} />}
         </FormField>

@@ -8,11 +8,22 @@ import { Button, ListGroup, ListRow, ToggleRow } from '../ui';
 
 function PhotoImage({ uri, onError }: { uri: string; onError?: () => void }): ReactNode {
   return (
-    <Image source={{ uri }} accessibilityLabel="Photo of the meal" onError={onError} style={styles.image} />
+    <Image
+      source={{ uri }}
+      accessibilityLabel="Photo of the meal"
+      onError={onError}
+      style={styles.image}
+    />
   );
 }
 
-function StoredPhoto({ fileName, onRemove }: { fileName: string; onRemove: () => void }): ReactNode {
+function StoredPhoto({
+  fileName,
+  onRemove,
+}: {
+  fileName: string;
+  onRemove: () => void;
+}): ReactNode {
   const { fileStore } = useServices();
   const [isMissing, setIsMissing] = useState(false);
   return (
@@ -23,7 +34,9 @@ function StoredPhoto({ fileName, onRemove }: { fileName: string; onRemove: () =>
       <ListRow
         title="Photo"
         subtitle={isMissing ? 'The file is not on this phone' : 'Kept on this phone'}
-        action={<Button variant="text" label="Remove" onPress={onRemove} testID="meal.removePhoto" />}
+        action={
+          <Button variant="text" label="Remove" onPress={onRemove} testID="meal.removePhoto" />
+        }
       />
     </ListGroup>
   );
@@ -39,7 +52,9 @@ export function MealPhoto(): ReactNode {
   const fileName = fileNameField.value;
 
   if (!newPhoto) {
-    return fileName && <StoredPhoto fileName={fileName} onRemove={() => fileNameField.onChange(null)} />;
+    return (
+      fileName && <StoredPhoto fileName={fileName} onRemove={() => fileNameField.onChange(null)} />
+    );
   }
   const keptSubtitle = fileName ? 'It replaces the earlier photo' : 'It stays on this phone';
   return (

@@ -18,7 +18,8 @@ const PRIVACY_NOTE = 'Your voice is turned into text on this phone.';
 function describeStatus(status: DictationStatus, hasText: boolean): [string, string] {
   if (status === 'starting') return ['Getting ready…', PRIVACY_NOTE];
   if (status === 'listening') return ['Listening…', PRIVACY_NOTE];
-  if (status === 'noSpeech') return ["Didn't catch that", 'Tap the mic and try again, or type below.'];
+  if (status === 'noSpeech')
+    return ["Didn't catch that", 'Tap the mic and try again, or type below.'];
   if (status === 'failed') return ["Couldn't listen", 'Tap the mic to try again, or type below.'];
   if (hasText) return ['Anything else?', 'Tap the mic to add more, or edit the text below.'];
   return ['Tap and say what you ate', PRIVACY_NOTE];
@@ -70,7 +71,12 @@ export function MicrophoneCard({ dictation }: { dictation: Dictation }): ReactNo
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: SPACING.xs },
-  buttonFrame: { width: HALO_SIZE, height: HALO_SIZE, alignItems: 'center', justifyContent: 'center' },
+  buttonFrame: {
+    width: HALO_SIZE,
+    height: HALO_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   halo: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.pill, opacity: 0.2 },
   button: {
     width: BUTTON_SIZE,

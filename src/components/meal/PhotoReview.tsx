@@ -39,7 +39,13 @@ export function PhotoReview({ jpegBase64, onRetake, onDraft }: PhotoReviewProps)
         style={styles.image}
       />
       <Row isWrapping>
-        <Button variant="secondary" label="Retake" onPress={onRetake} style={styles.button} testID="photo.retake" />
+        <Button
+          variant="secondary"
+          label="Retake"
+          onPress={onRetake}
+          style={styles.button}
+          testID="photo.retake"
+        />
         <Button
           variant="secondary"
           label="Keep without AI"
@@ -50,7 +56,10 @@ export function PhotoReview({ jpegBase64, onRetake, onDraft }: PhotoReviewProps)
         />
       </Row>
       {hasNoFood && (
-        <Banner icon="restaurant" message="Couldn't see any food. Try again closer to the plate, in good light." />
+        <Banner
+          icon="restaurant"
+          message="Couldn't see any food. Try again closer to the plate, in good light."
+        />
       )}
       <AiActionPanel
         action={action}

@@ -50,11 +50,21 @@ export function Viewfinder({ onCapture }: { onCapture: (jpegBase64: string) => v
             Fit the whole plate in the frame.
           </AppText>
         )}
-        <Touchable label="Take photo" onPress={capturePhoto} disabled={isBusy} testID="photo.capture" style={styles.shutterRing}>
+        <Touchable
+          label="Take photo"
+          onPress={capturePhoto}
+          disabled={isBusy}
+          testID="photo.capture"
+          style={styles.shutterRing}
+        >
           <View style={styles.shutter}>
             <GradientFill gradient="buttonGradient" />
             <View>
-              {isBusy ? <ActivityIndicator color={colors.onButton} aria-hidden /> : <Icon name="camera" size={26} color="onButton" />}
+              {isBusy ? (
+                <ActivityIndicator color={colors.onButton} aria-hidden />
+              ) : (
+                <Icon name="camera" size={26} color="onButton" />
+              )}
             </View>
           </View>
         </Touchable>

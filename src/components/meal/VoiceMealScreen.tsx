@@ -43,7 +43,9 @@ export function VoiceMealScreen(): ReactNode {
       action={action}
       request={{ call: 'parseMeal', input: { transcript } }}
       label="Parse"
-      disabledReason={isUsable ? null : isTooLong ? 'Shorten the text first.' : 'Say or type what you ate.'}
+      disabledReason={
+        isUsable ? null : isTooLong ? 'Shorten the text first.' : 'Say or type what you ate.'
+      }
       onSend={(request) => void parseWithAi(request)}
       testID="voice.parse"
     />

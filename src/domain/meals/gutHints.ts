@@ -8,7 +8,8 @@ export interface GutHint {
   text: string;
 }
 
-const OWN_TAG_HINT = 'Keep tagging it and logging your gut. Insights will show if the two are linked.';
+const OWN_TAG_HINT =
+  'Keep tagging it and logging your gut. Insights will show if the two are linked.';
 
 const NO_TRIGGER_HINT: GutHint = {
   title: 'No common triggers spotted',
@@ -22,7 +23,8 @@ export function listGutHints({ name, items, triggerTags }: MealContent): GutHint
   const ruleKeys = TRIGGER_RULES.map((rule) => normalizeLabel(rule.tag));
 
   const hints = TRIGGER_RULES.flatMap((rule) => {
-    if (tagKeys.includes(normalizeLabel(rule.tag))) return { title: formatTag(rule.tag), text: rule.hint };
+    if (tagKeys.includes(normalizeLabel(rule.tag)))
+      return { title: formatTag(rule.tag), text: rule.hint };
     const [foodName] = filterFoodsByRule(foodNames, rule);
     return foodName ? { title: `${foodName}: possibly ${rule.tag}`, text: rule.hint } : [];
   });

@@ -4,13 +4,15 @@ import type { MealContent } from './mealContent';
 import { filterFoodsByRule, TRIGGER_RULES } from './triggerRules';
 
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
-const UNIT = '(?:g|kg|ml|l|oz|(?:gram|cup|glass|bowl|plate|slice|piece|scoop|handful|can|bottle|tablespoon|teaspoon)(?:es|s)?)';
+const UNIT =
+  '(?:g|kg|ml|l|oz|(?:gram|cup|glass|bowl|plate|slice|piece|scoop|handful|can|bottle|tablespoon|teaspoon)(?:es|s)?)';
 const COUNT = `\\d+(?:[.,/]\\d+)?|half(?: an?)?|an?|${NUMBER_WORDS.join('|')}`;
 
 /** "two eggs", "200g rice" or "a bowl of soup": the count, an optional unit and the food. */
 const PORTION_PATTERN = new RegExp(`^(${COUNT})(?: ?(${UNIT}))? (?:of )?(.+)$`, 'i');
 /** Words around the foods: "I had", "for lunch". */
-const FILLER_PATTERN = /\b(?:i(?:['’]ve)? (?:just )?(?:had|ate|drank|eaten)|for (?:breakfast|lunch|dinner|a snack))\b/gi;
+const FILLER_PATTERN =
+  /\b(?:i(?:['’]ve)? (?:just )?(?:had|ate|drank|eaten)|for (?:breakfast|lunch|dinner|a snack))\b/gi;
 /** A comma or full stop before a digit is part of a number. */
 const SEPARATOR_PATTERN = /[,.](?!\d)|[;\n]|(?:^| )(?:and|with|plus|then|&)(?= |$)/i;
 const MAX_NAME_ITEM_COUNT = 3;
@@ -44,6 +46,12 @@ export function splitTranscript(transcript: string): MealContent {
     .filter((phrase) => phrase !== '')
     .map(parseItem);
   const foodNames = items.map((item) => item.name);
-  const matchingRules = TRIGGER_RULES.filter((rule) => filterFoodsByRule(foodNames, rule).length > 0);
-  return { name: suggestName(foodNames), items, triggerTags: matchingRules.map((rule) => rule.tag) };
+  const matchingRules = TRIGGER_RULES.filter(
+    (rule) => filterFoodsByRule(foodNames, rule).length > 0,
+  );
+  return {
+    name: suggestName(foodNames),
+    items,
+    triggerTags: matchingRules.map((rule) => rule.tag),
+  };
 }

@@ -4,12 +4,7 @@ import type { SpeechOutcome } from '../../services/speech/speechRecognizer';
 import { useAppStateListener } from '../useAppStateListener';
 
 export type DictationStatus =
-  | SpeechOutcome
-  | 'starting'
-  | 'listening'
-  | 'downloading'
-  | 'downloadPending'
-  | 'downloadFailed';
+  SpeechOutcome | 'starting' | 'listening' | 'downloading' | 'downloadPending' | 'downloadFailed';
 
 export interface Dictation {
   status: DictationStatus;

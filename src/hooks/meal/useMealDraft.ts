@@ -14,7 +14,8 @@ export function useReviewMealDraft(): (draft: MealDraft) => void {
   return (draft) => {
     queryClient.setQueryData(DRAFT_QUERY_KEY, draft);
     if (origin === 'form' && router.canGoBack()) router.back();
-    else router.replace({ pathname: '/entry/new', params: { type: 'meal', ...(date && { date }) } });
+    else
+      router.replace({ pathname: '/entry/new', params: { type: 'meal', ...(date && { date }) } });
   };
 }
 

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { openApp, test } from '../e2e/preview';
+import { openApp, pressDevControls, test } from '../e2e/preview';
 import { captureState } from './captureState';
 
 /** Scrolls a section's title to the top, so that the picture shows what lies under it. */
@@ -54,4 +54,14 @@ test('pattern detail', async ({ page }) => {
 test('pattern that no longer exists', async ({ page }) => {
   await openApp(page, 'empty', '/pattern?predictor=caffeineMg&outcome=sleepMinutes');
   await captureState(page, 'pattern-missing', page.getByTestId('pattern.missing'));
+});
+
+test('insights while loading and after a failure', async ({ page }) => {
+  await openApp(page, 'week');
+  await pressDevControls(page, 'dev.sqlFault.stallReads');
+  await page.getByTestId('tab.insights').click();
+  await captureState(page, 'insights-loading');
+  await pressDevControls(page, 'dev.sqlFault.failReads');
+  await page.getByTestId('query.error').first().waitFor();
+  await captureState(page, 'insights-error');
 });

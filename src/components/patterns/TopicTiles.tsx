@@ -6,14 +6,14 @@ import type { Pattern } from '../../domain/patterns/pattern';
 import { listTopicPatterns, TOPIC_IDS, TOPICS } from '../../domain/patterns/reviewLinks';
 import { DIMENSION_ICONS, RADIUS, useColors } from '../../theme';
 import { AppText, IconTile, Section, Touchable } from '../ui';
-import { TileGrid } from './TileGrid';
+import { TwoColumnGrid } from './TwoColumnGrid';
 
 export function TopicTiles({ patterns }: { patterns: readonly Pattern[] }): ReactNode {
   const router = useRouter();
   const backgroundColor = useColors().surface;
   return (
     <Section title="What affects my…">
-      <TileGrid>
+      <TwoColumnGrid>
         {TOPIC_IDS.map((topic) => {
           const { label, dimension } = TOPICS[topic];
           const linkCount = listTopicPatterns(topic, patterns).length;
@@ -39,7 +39,7 @@ export function TopicTiles({ patterns }: { patterns: readonly Pattern[] }): Reac
             </Touchable>
           );
         })}
-      </TileGrid>
+      </TwoColumnGrid>
     </Section>
   );
 }

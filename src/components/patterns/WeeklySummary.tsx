@@ -14,7 +14,7 @@ import { RADIUS, SPACING, useColors } from '../../theme';
 import { Sparkline } from '../charts/Sparkline';
 import { AppText, Icon, Row, Section, Touchable } from '../ui';
 import { ExpandableList } from './ExpandableList';
-import { TileGrid } from './TileGrid';
+import { TwoColumnGrid } from './TwoColumnGrid';
 
 const INITIAL_TILE_COUNT = 6;
 
@@ -69,11 +69,11 @@ export function WeeklySummary({ dailyValues }: { dailyValues: DailyValues }): Re
         testID="insights.moreWeek"
       >
         {(visibleMetrics) => (
-          <TileGrid>
+          <TwoColumnGrid>
             {visibleMetrics.map((weeklyMetric) => (
               <WeeklyTile key={weeklyMetric.id} weeklyMetric={weeklyMetric} />
             ))}
-          </TileGrid>
+          </TwoColumnGrid>
         )}
       </ExpandableList>
     </Section>

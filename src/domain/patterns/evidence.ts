@@ -100,16 +100,17 @@ export function weighEvidence(
 ): Evidence | null {
   const residual = computeCorrelation(predictor.residuals, outcome.residuals, hypothesis.lagDays);
   if (residual.dayCount < MIN_PAIRED_DAY_COUNT) return null;
+  if (Math.abs(residual.correlation) < MIN_CORRELATION) return null;
   const sign = Math.sign(residual.correlation);
   const family = sign > 0 ? hypothesis.positiveFamily : hypothesis.negativeFamily;
   const zScore = computeZScore(residual, predictor, outcome);
   const margin = zScore - thresholds[family];
-  if (margin < 0 && family !== 'prior') return null;
 
   const { correlation } = computeCorrelation(predictor.values, outcome.values, hypothesis.lagDays);
   if (sign * correlation < MIN_CORRELATION) return null;
   if (margin >= 0) return { evidenceGrade: 'strong', margin, correlation };
   const isPreliminary =
+    family === 'prior' &&
     sign * residual.correlation >= MIN_PRELIMINARY_RESIDUAL_CORRELATION &&
     PRELIMINARY_RULES.some(
       (rule) => sign * correlation >= rule.minCorrelation && zScore >= rule.minZScore,

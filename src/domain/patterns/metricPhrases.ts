@@ -2,10 +2,19 @@ import { getMetric, type FixedMetricId, type MetricId } from '../metrics/metric'
 import { getMetricGroup } from './metricGroups';
 import type { MetricPair } from './pattern';
 
+/** These tags are adjectives. */
+const INLINE_LABELS: Partial<Record<MetricId, string>> = {
+  'trigger.fried': 'fried food',
+  'trigger.spicy': 'spicy food',
+  'trigger.high-fodmap': 'high-FODMAP food',
+  'trigger.other': 'other triggers',
+};
+
 /** Returns a metric's label for the middle of a sentence. "HRV" and "REM sleep" keep their case. */
 export function getInlineLabel(id: MetricId): string {
   const { label } = getMetric(id);
-  return /^[A-Z]{2}/.test(label) ? label : label.charAt(0).toLowerCase() + label.slice(1);
+  const isAcronym = /^[A-Z]{2}/.test(label);
+  return INLINE_LABELS[id] ?? (isAcronym ? label : label.charAt(0).toLowerCase() + label.slice(1));
 }
 
 /** "toast", "eggs and toast", or "eggs, toast and jam". */
@@ -40,7 +49,7 @@ const HIGH_DAY_PHRASES: Partial<Record<FixedMetricId, string>> = {
   hydration: 'days with more water',
 };
 
-/** The other predictors have a 0 that does not mean "none", or no 0 at all. */
+/** Tests whether a day with 0 reads as a day "without" the metric. */
 export function isNoneAtZero(id: MetricId): boolean {
   const { zeroOn, dimension } = getMetric(id);
   return zeroOn !== undefined || dimension === 'gut';

@@ -9,7 +9,7 @@ import { computeCorrelation } from './statistics';
 /** Of the days with either of two foods, the share that has both. */
 const MIN_SHARED_DAY_FRACTION = 0.8;
 /** The evidence that a link must keep once a stronger one is held constant. */
-const MIN_PARTIAL_Z_SCORE = 2.3;
+const MIN_PARTIAL_Z_SCORE = 2.5;
 /** Below this, two series are too unlike for one to stand in for the other. */
 const MIN_PROXY_CORRELATION = 0.3;
 /** Above this, two series are the same information, and a partial correlation is only noise. */
@@ -18,6 +18,11 @@ const MAX_PROXY_CORRELATION = 0.97;
 function isFoodOrTrigger(id: MetricId): boolean {
   const { family } = getMetric(id);
   return family === 'food' || family === 'trigger';
+}
+
+function hasSleepDurationOutcome({ outcome }: MetricPair): boolean {
+  const { dimension, scale } = getMetric(outcome);
+  return dimension === 'sleep' && scale.kind === 'duration';
 }
 
 /** Returns the foods and tags that the log cannot tell apart from predictor. */
@@ -63,6 +68,8 @@ export function isExplainedBy(
   const similarity = Math.abs(isSamePredictor ? withOutcome : withPredictor);
   if (similarity < MIN_PROXY_CORRELATION) return false;
   if (similarity > MAX_PROXY_CORRELATION) return true;
+  // The stages are parts of the night's length, so they follow it by arithmetic alone.
+  if (isSamePredictor && [pair, strongerPair].every(hasSleepDurationOutcome)) return true;
 
   const direct = computeCorrelation(predictor.residuals, outcome.residuals, pair.lagDays);
   const correlation =

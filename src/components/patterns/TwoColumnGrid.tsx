@@ -5,7 +5,7 @@ import { SPACING, useIsLargeText } from '../../theme';
 const GAP = SPACING.sm;
 
 /** Two equal columns, or one with large text. */
-export function TileGrid({ children }: PropsWithChildren): ReactNode {
+export function TwoColumnGrid({ children }: PropsWithChildren): ReactNode {
   const width = useIsLargeText() ? '100%' : '50%';
   return (
     <View style={styles.grid}>

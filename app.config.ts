@@ -59,6 +59,7 @@ const config: ExpoConfig = {
     './plugins/withDebugLogsRemoved',
     './plugins/withUnusedPermissionsBlocked',
     './plugins/withTelemetryDisabled',
+    './plugins/withPermissionRationale',
   ],
   extra: {
     aiBaseUrl: process.env.AI_BASE_URL,

@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { AutomaticHealthSync } from '../src/components/health/AutomaticHealthSync';
 import { AppLockGate } from '../src/components/lock/AppLockGate';
 import { DeviceSettingsSync } from '../src/components/root/DeviceSettingsSync';
 import { RecoveryScreen } from '../src/components/root/RecoveryScreen';
@@ -33,6 +34,7 @@ export default function RootLayout(): ReactNode {
       <KeyboardProvider>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         <DeviceSettingsSync />
+        <AutomaticHealthSync />
         <AppLockGate>
           <BottomSheetModalProvider>
             <RootStack />

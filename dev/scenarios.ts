@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getInitialURL, parse as parseUrl } from 'expo-linking';
 import { resolveWallClockTime } from '../src/domain/dates/zonedTime';
+import { listEnabledTypes } from '../src/domain/health/healthTypes';
 import { deleteAllData } from '../src/usecases/data/deleteAllData';
 import { startApp } from '../src/usecases/startApp';
 import type { DevServices } from './createDevServices';
@@ -13,8 +14,8 @@ import { storeRecords } from './demo/storeRecords';
 export const SCENARIO_DAY_COUNTS = { empty: 0, week: 9, demo: 120, year: 365 };
 export type Scenario = keyof typeof SCENARIO_DAY_COUNTS;
 
-const DEMO_SEED = 7;
-const GLUCOSE_DAY_COUNT = 14;
+export const DEMO_SEED = 7;
+export const GLUCOSE_DAY_COUNT = 14;
 const EVENING_MINUTE = 21 * 60;
 const URL_SCENARIO_KEY = 'tessera.dev.urlScenario';
 const CLOCK_SHIFT_KEY = 'tessera.dev.clockShiftMs';
@@ -52,8 +53,7 @@ export async function loadPerson(services: DevServices, log: PersonLog): Promise
 }
 
 /** Loads the URL's `scenario` unless it was the last one loaded, so a reload keeps the data. */
-export async function restoreDevState(services: DevServices): Promise<void> {
-  services.clock.shiftMs = Number(await AsyncStorage.getItem(CLOCK_SHIFT_KEY));
+async function loadUrlScenario(services: DevServices): Promise<void> {
   const url = await getInitialURL();
   const scenario = url && parseUrl(url).queryParams?.scenario;
   if (typeof scenario !== 'string' || !(scenario in SCENARIO_DAY_COUNTS)) return;
@@ -61,4 +61,13 @@ export async function restoreDevState(services: DevServices): Promise<void> {
   await startApp(services);
   await loadScenario(services, scenario as Scenario);
   await AsyncStorage.setItem(URL_SCENARIO_KEY, scenario);
+}
+
+export async function restoreDevState(services: DevServices): Promise<void> {
+  services.clock.shiftMs = Number(await AsyncStorage.getItem(CLOCK_SHIFT_KEY));
+  await loadUrlScenario(services);
+  // The fake hub is in memory, so without this a reload would look like revoked access.
+  await services.settingsStore.load();
+  const settings = services.settingsStore.getValue();
+  if (!settings.isHealthAccessDenied) services.healthHub.grantTypes(listEnabledTypes(settings));
 }

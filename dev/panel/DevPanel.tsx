@@ -8,6 +8,7 @@ import { SQL_FAULTS } from '../fakes/SqlFaultInjector';
 import { AiSection } from './AiSection';
 import { CaptureSection } from './CaptureSection';
 import { StoreChoice, StoreSwitch } from './controls';
+import { HealthSection } from './HealthSection';
 import { LockAndReminderSection } from './LockAndReminderSection';
 import { LogSection } from './LogSection';
 
@@ -39,6 +40,7 @@ export function DevPanel({ services, onLogReplaced }: DevPanelProps): ReactNode 
         />
         <Chip label="Read the log again" onPress={invalidateLog} testID="dev.invalidate" />
       </Section>
+      <HealthSection services={services} />
       <AiSection services={services} />
       <CaptureSection services={services} />
       <LockAndReminderSection services={services} />

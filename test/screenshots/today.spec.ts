@@ -49,12 +49,10 @@ test('Quick log for a new user on a past day', async ({ page }) => {
 
 test('day detail with data', async ({ page }) => {
   test.slow();
-  await openApp(page, 'demo', '/?date=2026-04-07');
   for (const type of ['sleep', 'mood', 'meal', 'activity', 'gut', 'substance', 'weight']) {
-    await page.getByTestId(`today.tile.${type}`).click();
+    await openApp(page, 'demo', `/metric/${type}?date=2026-04-06`);
     await page.getByTestId('dayDetail.hero').waitFor();
     await captureState(page, `day-${type}`);
-    await page.getByTestId('header.back').click();
   }
 });
 

@@ -15,7 +15,8 @@ interface SelectedCycleDayProps extends CycleOverview {
 export function SelectedCycleDay(props: SelectedCycleDayProps): ReactNode {
   const { history, monthEntries, date, today } = props;
   const { formatRelativeDate } = useFormatter();
-  const status = getCycleStatus(history, date);
+  // Today's status is in the card above.
+  const status = date === today ? null : getCycleStatus(history, date);
   const entries = monthEntries.filter(({ localDate }) => localDate === date);
   if (!status && entries.length === 0) return null;
   return (

@@ -10,6 +10,8 @@ import { Touchable } from '../ui';
 
 /** The part of the screen behind that stays visible, and closes the sheet when pressed. */
 const MIN_SCRIM_HEIGHT = 104;
+/** Keeps the top of the sheet within reach of a thumb. */
+const MAX_SHEET_HEIGHT = 680;
 const ANIMATION = { duration: MOTION_DURATION_MS };
 
 interface SheetProps {
@@ -29,23 +31,24 @@ export function Sheet({ onClose, testID, children }: SheetProps): ReactNode {
   return (
     <View style={styles.frame} testID={testID}>
       <Touchable label="Close" onPress={onClose} testID="sheet.close" style={styles.scrim} />
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        enablePanDownToClose
-        topInset={insets.top + MIN_SCRIM_HEIGHT}
-        animationConfigs={ANIMATION}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        onClose={onClose}
-      >
-        <BottomSheetScrollView>
-          <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}>
-            {children}
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+      <View style={[styles.sheetArea, { marginTop: insets.top + MIN_SCRIM_HEIGHT }]}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          animationConfigs={ANIMATION}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView>
+            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
     </View>
   );
 }
@@ -60,8 +63,9 @@ function SheetHandle(): ReactNode {
 
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
-    frame: { flex: 1 },
-    scrim: { flex: 1, backgroundColor: colors.scrim },
+    frame: { flex: 1, justifyContent: 'flex-end' },
+    scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+    sheetArea: { flex: 1, maxHeight: MAX_SHEET_HEIGHT, pointerEvents: 'box-none' },
     background: {
       borderTopLeftRadius: 28,
       borderTopRightRadius: 28,

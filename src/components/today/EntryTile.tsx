@@ -5,6 +5,7 @@ import { useFormatter } from '../../context/FormatterContext';
 import type { EntryType } from '../../domain/dimensions';
 import { getSeries, type DailySeries } from '../../domain/metrics/dailyValues';
 import { joinMetricText } from '../../domain/metrics/formatMetric';
+import { joinSummaryParts } from '../../domain/text/labels';
 import type { DaySummary } from '../../domain/today/daySummary';
 import { describeTile } from '../../domain/today/describeTile';
 import { Sparkline } from '../charts/Sparkline';
@@ -26,6 +27,17 @@ const EMPTY_PROMPTS: Record<EntryType, string> = {
 /** The width of one sparkline bar with its gap. */
 const BAR_PITCH = 8;
 const MIN_BAR_COUNT = 3;
+
+const MAX_UNBROKEN_LENGTH = 14;
+
+/** Makes a narrow tile wrap "Energy 3 · Stress 2" at the dot, and not before the last digit. */
+function keepShortPartsTogether(detail: string): string {
+  return joinSummaryParts(
+    detail
+      .split(' · ')
+      .map((part) => (part.length <= MAX_UNBROKEN_LENGTH ? part.replaceAll(' ', '\u00A0') : part)),
+  );
+}
 
 interface EntryTileProps {
   type: EntryType;
@@ -55,7 +67,7 @@ export function EntryTile({ type, day, isCompact }: EntryTileProps): ReactNode {
       onOpen={text ? openDetail : openForm}
       onAdd={openForm}
     >
-      <Row gap="xs">
+      <Row gap="xs" style={styles.valueRow}>
         <View style={styles.value}>
           <MetricValue text={text} />
         </View>
@@ -63,8 +75,8 @@ export function EntryTile({ type, day, isCompact }: EntryTileProps): ReactNode {
           <FittedSparkline values={getSeries(day.recentValues, text.metricId)} type={type} />
         )}
       </Row>
-      <AppText variant="caption" color="textMuted" numberOfLines={3} style={styles.detail}>
-        {detail}
+      <AppText variant="caption" color="textMuted" numberOfLines={3}>
+        {keepShortPartsTogether(detail)}
       </AppText>
     </TileFrame>
   );
@@ -87,7 +99,7 @@ function FittedSparkline({ values, type }: { values: DailySeries; type: EntryTyp
 }
 
 const styles = StyleSheet.create({
+  valueRow: { alignItems: 'flex-start', minHeight: 34 },
   value: { flexShrink: 1 },
-  detail: { marginTop: 2 },
-  sparkline: { flex: 1, alignItems: 'flex-end' },
+  sparkline: { flex: 1, alignItems: 'flex-end', paddingTop: 2 },
 });

@@ -15,7 +15,7 @@ export function StatGrid({ stats }: { stats: readonly Stat[] }): ReactNode {
           <AppText variant="caption" color="textMuted">
             {label}
           </AppText>
-          <MetricValue text={text} variant="heading" />
+          <MetricValue text={text} variant="button" />
         </View>
       ))}
     </View>

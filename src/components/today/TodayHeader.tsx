@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useFormatter } from '../../context/FormatterContext';
 import { useServices } from '../../context/ServicesContext';
-import type { LocalDate } from '../../domain/dates/localDate';
+import { countDaysBetween, type LocalDate } from '../../domain/dates/localDate';
 import { IconButton, TabHeader } from '../ui';
 
 interface TodayHeaderProps {
@@ -14,7 +14,8 @@ interface TodayHeaderProps {
 export function TodayHeader({ date, today, onSelectDate }: TodayHeaderProps): ReactNode {
   const router = useRouter();
   const { dateTimePicker } = useServices();
-  const { formatDate, formatRelativeDate } = useFormatter();
+  const { formatDate, formatNumber, formatRelativeDate } = useFormatter();
+  const ageDays = countDaysBetween(date, today);
   const pickDate = async (): Promise<void> => {
     const pickedDate = await dateTimePicker.pickDate(date, today);
     if (pickedDate) onSelectDate(pickedDate);
@@ -22,7 +23,7 @@ export function TodayHeader({ date, today, onSelectDate }: TodayHeaderProps): Re
   return (
     <TabHeader
       title={formatRelativeDate(date, today)}
-      overline={formatDate(date, 'full')}
+      overline={ageDays <= 1 ? formatDate(date, 'full') : `${formatNumber(ageDays)} days ago`}
       actions={
         <>
           <IconButton

@@ -1,11 +1,14 @@
 import { useScrollToTop } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { RefreshControl, StyleSheet, View, type ScrollView } from 'react-native';
 import type { LocalDate } from '../../domain/dates/localDate';
 import { useDaySummary } from '../../hooks/useDaySummary';
+import { useHealthSync } from '../../hooks/useHealthSync';
+import { useSetting } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
-import { SPACING } from '../../theme';
+import { SPACING, useColors } from '../../theme';
 import { MissedPeriodBanner } from '../cycle/MissedPeriodBanner';
+import { HealthStatusBanner } from '../health/HealthStatusBanner';
 import { QueryContent, Screen } from '../ui';
 import { DayHero } from './DayHero';
 import { FLOATING_BUTTONS_CLEARANCE, FloatingButtons } from './FloatingButtons';
@@ -23,6 +26,9 @@ interface TodayScreenProps {
 export function TodayScreen({ date, onSelectDate }: TodayScreenProps): ReactNode {
   const today = useToday();
   const query = useDaySummary(date);
+  const colors = useColors();
+  const { syncNow, isSyncing } = useHealthSync();
+  const isHealthConnected = useSetting('grantedTypes').length > 0;
   const [width, setWidth] = useState(0);
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
@@ -34,6 +40,15 @@ export function TodayScreen({ date, onSelectDate }: TodayScreenProps): ReactNode
       testID="today"
       scrollViewRef={scrollViewRef}
       contentContainerStyle={styles.scrollContent}
+      refreshControl={
+        <RefreshControl
+          enabled={isHealthConnected}
+          refreshing={isSyncing}
+          onRefresh={() => void syncNow()}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.surfaceRaised}
+        />
+      }
       header={<TodayHeader date={date} today={today} onSelectDate={onSelectDate} />}
       overlay={
         <FloatingButtons
@@ -48,6 +63,7 @@ export function TodayScreen({ date, onSelectDate }: TodayScreenProps): ReactNode
         loggedDates={query.data?.loggedDates ?? []}
         onSelect={onSelectDate}
       />
+      <HealthStatusBanner />
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.day}>
         <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
           {(day) => (

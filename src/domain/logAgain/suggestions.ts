@@ -2,14 +2,12 @@ import { minutesInDay } from 'date-fns/constants';
 import { sum } from 'simple-statistics';
 import type { LocalDate } from '../dates/localDate';
 import {
+  getElapsedMinutes,
   getLocalDate,
   getMinuteOfDay,
-  resolveWallClockTime,
-  type GetOffsetMinutes,
   type ZonedTime,
 } from '../dates/zonedTime';
-import type { Entry, EntryDraft } from '../entries/entry';
-import { entryDetailsSchema } from '../entries/entryDetails';
+import type { Entry } from '../entries/entry';
 import {
   getCategory,
   getStartMinute,
@@ -24,8 +22,11 @@ const MAX_SUGGESTION_COUNT = 12;
 const ON_TIME_MINUTES = 90;
 /** An entry's weight halves at this distance from the current time of day. */
 const HALF_WEIGHT_MINUTES = 120;
+/** A habit that is due keeps this much weight, however long ago its usual time was. */
+const MIN_DUE_TIME_WEIGHT = 0.5;
+const HALF_LIFE_DAYS = 14;
 /** The weight of a habit with no usual time left, or of a meal type that is logged already. */
-const COMPLETED_WEIGHT = 0.1;
+const COMPLETED_WEIGHT = 0.25;
 
 export interface Suggestion {
   key: string;
@@ -37,7 +38,8 @@ export interface Suggestion {
 
 interface RankedSuggestion extends Suggestion {
   score: number;
-  isCompleted: boolean;
+  /** True if a usual time has come and nothing is logged for it. */
+  isDue: boolean;
 }
 
 function getMinuteDistance(firstMinute: number, secondMinute: number): number {
@@ -62,39 +64,50 @@ function chooseCatchUpMinuteToday(openMinutes: number[], currentMinute: number):
   return isOnTime ? null : (openMinutes.find((minute) => minute < currentMinute) ?? null);
 }
 
+/** Counts entries, each weighted by its age and by its distance from the current time of day. */
+function getWeightedFrequency(entries: Entry[], now: ZonedTime, minTimeWeight: number): number {
+  const currentMinute = getMinuteOfDay(now);
+  return sum(
+    entries.map((entry) => {
+      const distance = getMinuteDistance(getStartMinute(entry), currentMinute);
+      const timeWeight = 1 / (1 + (distance / HALF_WEIGHT_MINUTES) ** 2);
+      const ageDays = getElapsedMinutes(entry.startAt, now.instant) / minutesInDay;
+      return Math.max(minTimeWeight, timeWeight) * 0.5 ** (ageDays / HALF_LIFE_DAYS);
+    }),
+  );
+}
+
 function rankHabit(
   { key, latestEntry, entries }: Habit,
   loggedMealTypes: string[],
   date: LocalDate,
   now: ZonedTime,
 ): RankedSuggestion {
+  const isToday = date === getLocalDate(now);
   const currentMinute = getMinuteOfDay(now);
   const usualMinutes = listUsualMinutes(entries.filter(({ localDate }) => localDate !== date));
   const loggedMinutes = entries.filter(({ localDate }) => localDate === date).map(getStartMinute);
   const openMinutes = listOpenMinutes(usualMinutes, loggedMinutes);
   const isCompleted =
     openMinutes.length === 0 || loggedMealTypes.includes(getCategory(latestEntry));
-  const frequency = sum(
-    entries.map((entry) => {
-      const distance = getMinuteDistance(getStartMinute(entry), currentMinute);
-      return 1 / (1 + (distance / HALF_WEIGHT_MINUTES) ** 2);
-    }),
-  );
+  const isDue =
+    !isCompleted &&
+    (!isToday || openMinutes.some((minute) => minute <= currentMinute + ON_TIME_MINUTES));
+  const frequency = getWeightedFrequency(entries, now, isDue ? MIN_DUE_TIME_WEIGHT : 0);
   return {
     key,
     template: latestEntry,
-    catchUpMinute:
-      date === getLocalDate(now)
-        ? chooseCatchUpMinuteToday(openMinutes, currentMinute)
-        : (openMinutes[0] ?? getStartMinute(latestEntry)),
+    catchUpMinute: isToday
+      ? chooseCatchUpMinuteToday(openMinutes, currentMinute)
+      : (openMinutes[0] ?? getStartMinute(latestEntry)),
     score: frequency * (isCompleted ? COMPLETED_WEIGHT : 1),
-    isCompleted,
+    isDue,
   };
 }
 
 /**
  * Ranks the habits in entries for logging on `date`, by frequency weighted by the time of day. The
- * best open habit of each category comes first, so that breakfast is still offered in the evening.
+ * best due habit of each category comes first, so that breakfast is still offered in the evening.
  */
 export function listSuggestions(
   entries: readonly Entry[],
@@ -109,28 +122,10 @@ export function listSuggestions(
   const suggestions = listHabits(entries)
     .map((habit) => rankHabit(habit, loggedMealTypes, date, now))
     .sort((first, second) => second.score - first.score);
-  const openSuggestions = suggestions.filter(({ isCompleted }) => !isCompleted);
-  const categories = openSuggestions.map(({ template }) => getCategory(template));
-  const bestPerCategory = openSuggestions.filter(
+  const dueSuggestions = suggestions.filter(({ isDue }) => isDue);
+  const categories = dueSuggestions.map(({ template }) => getCategory(template));
+  const bestPerCategory = dueSuggestions.filter(
     ({ template }, index) => categories.indexOf(getCategory(template)) === index,
   );
   return [...new Set([...bestPerCategory, ...suggestions])].slice(0, MAX_SUGGESTION_COUNT);
-}
-
-/** Returns the entry that logs a suggestion on `date`. An activity logged now has just ended. */
-export function createRepeatDraft(
-  { template, catchUpMinute }: Suggestion,
-  date: LocalDate,
-  now: ZonedTime,
-  getOffsetMinutes: GetOffsetMinutes,
-): EntryDraft {
-  // Parsing drops the template's id, times, source and note.
-  const details = entryDetailsSchema.parse(template);
-  if (details.type === 'meal') Object.assign(details, { photoFileName: null, guidance: null });
-  if (details.type === 'activity') details.steps = null;
-
-  const elapsedMinutes = details.type === 'activity' ? details.minutes : 0;
-  if (catchUpMinute === null && elapsedMinutes === 0) return { details, start: now };
-  const minuteOfDay = catchUpMinute ?? Math.max(0, getMinuteOfDay(now) - elapsedMinutes);
-  return { details, start: resolveWallClockTime(date, minuteOfDay, getOffsetMinutes) };
 }

@@ -56,7 +56,7 @@ function listEatingStats({ entries }: DaySummary, { formatTime }: Formatter): St
   return [
     { label: 'First meal', text: { amount: formatTime(getStartTime(firstMeal)), unit: '' } },
     { label: 'Last meal', text: { amount: formatTime(getStartTime(lastMeal)), unit: '' } },
-    { label: 'Eating window', text: { amount: formatDuration(windowMinutes), unit: '' } },
+    { label: 'Time span', text: { amount: formatDuration(windowMinutes), unit: '' } },
   ];
 }
 
@@ -72,9 +72,9 @@ function listWeekStats(id: MetricId, day: DaySummary, formatter: Formatter): Sta
   const statistics = summarizeSeries(getSeries(day.recentValues, id));
   if (!statistics || statistics.dayCount < MIN_AVERAGED_DAY_COUNT) return [];
   return [
-    { label: 'Week average', text: getValueText(id, statistics.mean, formatter) },
-    { label: 'Week low', text: getValueText(id, statistics.min, formatter) },
-    { label: 'Week high', text: getValueText(id, statistics.max, formatter) },
+    { label: '7-day avg', text: getValueText(id, statistics.mean, formatter) },
+    { label: '7-day low', text: getValueText(id, statistics.min, formatter) },
+    { label: '7-day high', text: getValueText(id, statistics.max, formatter) },
   ];
 }
 

@@ -6,7 +6,12 @@ export const INTRO_ROUTE_NAME = 'onboarding/index';
 export const TABS_ROUTE_NAME = '(tabs)';
 
 /** First run links to these, and Health Connect opens the privacy page at any time. */
-const SHARED_ROUTE_NAMES = ['settings/import', 'settings/ai', 'settings/privacy'];
+const SHARED_ROUTE_NAMES = [
+  'settings/import',
+  'settings/ai',
+  'settings/ai-provider',
+  'settings/privacy',
+];
 
 function isRouteAllowed(routeName: string, isOnboarded: boolean): boolean {
   if (SHARED_ROUTE_NAMES.includes(routeName)) return true;

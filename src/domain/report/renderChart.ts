@@ -75,7 +75,7 @@ function renderDateAxis(chart: Chart, { formatDate }: Formatter): Html[] {
   });
 }
 
-/** Draws the model's first series: amounts that add up from zero as bars, others as a line. */
+/** Draws the model's first series: daily amounts from zero as bars, all else as a line. */
 export function renderChart(
   model: TrendModel,
   pageShare: keyof typeof VIEW_BOX_WIDTHS,
@@ -83,9 +83,9 @@ export function renderChart(
 ): Html {
   const chart = { ...model, width: VIEW_BOX_WIDTHS[pageShare] };
   const [{ metric, axis, statistics }] = model.series;
-  const hasBars = metric.aggregation === 'sum' && axis.min === 0;
+  const hasBars = metric.aggregation === 'sum' && axis.min === 0 && !model.isSmoothed;
   const average = formatMetricAverage(metric.id, statistics.mean, formatter);
-  const smoothingNote = model.isSmoothed && !hasBars && ' · line smoothed';
+  const smoothingNote = model.isSmoothed && ' · line smoothed';
   return html`<figure class="${pageShare}">
     <figcaption>
       <h3>${metric.label}</h3>

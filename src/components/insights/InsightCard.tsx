@@ -4,16 +4,11 @@ import { useFormatter } from '../../context/FormatterContext';
 import type { Insight, InsightRating } from '../../domain/ai/insight';
 import { getMetric, isMetricId } from '../../domain/metrics/metric';
 import { NOT_MEDICAL_NOTE } from '../../domain/notices';
+import { EVIDENCE_LABELS } from '../../domain/patterns/describePattern';
 import { joinSummaryParts } from '../../domain/text/labels';
 import { useToday } from '../../hooks/useToday';
 import { SPACING } from '../../theme';
 import { AppText, Badge, Card, Icon, IconButton, Row } from '../ui';
-
-const EVIDENCE_LABELS: Record<Insight['evidenceGrade'], string> = {
-  strong: 'Strong evidence',
-  preliminary: 'Early sign',
-  unconfirmed: 'Unconfirmed: this may be chance',
-};
 
 interface InsightCardProps {
   insight: Insight;
@@ -61,7 +56,7 @@ export function InsightCard({ insight, onRate, onDelete }: InsightCardProps): Re
       <Row>
         <View style={styles.fill}>
           <AppText variant="captionStrong" color={isConfirmed ? 'text' : 'mood'}>
-            {EVIDENCE_LABELS[evidenceGrade]}
+            {isConfirmed ? EVIDENCE_LABELS[evidenceGrade] : 'Unconfirmed: this may be chance'}
           </AppText>
           <AppText variant="caption" color="textMuted">
             {joinSummaryParts([rangeText, evidenceDayCount !== null && `${evidenceDayCount} days`])}

@@ -6,6 +6,18 @@ import { normalizeLabel } from '../text/labels';
 const MAX_FREQUENT_FOOD_COUNT = 15;
 const MIN_FREQUENT_FOOD_DAY_COUNT = 3;
 
+/** These refine another metric, so they rank after the other fixed metrics. */
+const DETAIL_METRIC_IDS: readonly MetricId[] = [
+  'asleepMinutes',
+  'deepSleepMinutes',
+  'remSleepMinutes',
+  'lightSleepMinutes',
+  'awakeMinutes',
+  'mealCount',
+  'lastMealTime',
+  'lastCaffeineTime',
+];
+
 interface RankingInput {
   recentValues: DailyValues;
   olderValues: readonly DailyValues[];
@@ -46,8 +58,9 @@ export function rankMetrics(input: RankingInput): MetricId[] {
     ...new Set([
       ...ids.filter((id) => isNamedIn(questionWords, id)),
       ...listPatternIds(false),
-      ...ids.filter((id) => getMetric(id).family === null),
+      ...ids.filter((id) => getMetric(id).family === null && !DETAIL_METRIC_IDS.includes(id)),
       ...familyIds.filter((id) => getMetric(id).family === 'trigger'),
+      ...ids.filter((id) => DETAIL_METRIC_IDS.includes(id)),
       ...familyIds
         .filter((id) => isFood(id) && getDayCount(id) >= MIN_FREQUENT_FOOD_DAY_COUNT)
         .slice(0, MAX_FREQUENT_FOOD_COUNT),

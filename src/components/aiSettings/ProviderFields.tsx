@@ -1,27 +1,16 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
-import {
-  aiProviderFormSchema,
-  findAddressHost,
-  type AiProvider,
-  type AiProviderForm,
-} from '../../domain/ai/aiProvider';
+import { Controller, useWatch, type Control } from 'react-hook-form';
+import { findAddressHost, type AiProviderForm } from '../../domain/ai/aiProvider';
 import { Footnote } from '../settings/Footnote';
-import { Button, Screen, StackHeader, TextField, type TextFieldProps } from '../ui';
+import { TextField, type TextFieldProps } from '../ui';
 
-interface ProviderFormProps {
-  provider: AiProvider | null;
+interface ProviderFieldsProps {
+  control: Control<AiProviderForm>;
   /** The host that has a saved key. */
   keyHost: string | null;
-  onSubmit: (form: AiProviderForm) => Promise<void>;
 }
 
-export function ProviderForm({ provider, keyHost, onSubmit }: ProviderFormProps): ReactNode {
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(aiProviderFormSchema),
-    defaultValues: { baseUrl: provider?.baseUrl ?? '', model: provider?.model ?? '', apiKey: '' },
-  });
+export function ProviderFields({ control, keyHost }: ProviderFieldsProps): ReactNode {
   const typedHost = findAddressHost(useWatch({ control, name: 'baseUrl' }));
   const isKeySaved = keyHost !== null && keyHost === typedHost;
 
@@ -46,32 +35,17 @@ export function ProviderForm({ provider, keyHost, onSubmit }: ProviderFormProps)
   );
 
   return (
-    <Screen
-      testID="aiProvider"
-      header={<StackHeader isModal title="AI provider" />}
-      footer={
-        <Button
-          label="Save"
-          isLoading={formState.isSubmitting}
-          onPress={() => void handleSubmit(onSubmit)()}
-          testID="aiProvider.save"
-        />
-      }
-    >
+    <>
       <Footnote>
-        {
-          'Use any service with the Chat Completions format, your own server included. Its documentation lists these values.'
-        }
+        Use any service with the Chat Completions format, your own server included. Its
+        documentation lists these values. Photo meals need a model that reads images.
       </Footnote>
       {renderField('baseUrl', {
         label: 'Address',
         placeholder: 'https://ai.example/v1',
         inputMode: 'url',
       })}
-      {renderField('model', {
-        label: 'Model',
-        placeholder: 'One that reads images, for photo meals',
-      })}
+      {renderField('model', { label: 'Model' })}
       {renderField('apiKey', {
         label: 'API key (optional)',
         placeholder: isKeySaved ? 'Saved. Leave empty to keep it' : undefined,
@@ -80,6 +54,6 @@ export function ProviderForm({ provider, keyHost, onSubmit }: ProviderFormProps)
       <Footnote>
         {`The key is encrypted on this phone and sent only to ${typedHost ?? 'this address'}. It is never in an export.`}
       </Footnote>
-    </Screen>
+    </>
   );
 }

@@ -37,6 +37,7 @@ export class FakeHealthHub implements HealthHub {
   onRead: (type: HealthType) => void | Promise<void> = () => undefined;
   /** A page that contains one of these records rejects. */
   readonly invalidRecordIds = new Set<string>();
+  doInvalidRecordsFailAggregates = false;
   pageSize = 1000;
   hasHistoryAccess = false;
   refusalCount = 0;
@@ -148,6 +149,7 @@ export class FakeHealthHub implements HealthHub {
 
   async aggregateSteps(window: TimeWindow): Promise<StepTotal> {
     await this.beginRead('steps');
+    if (this.doInvalidRecordsFailAggregates) await this.readRecords('steps', window, null);
     return aggregateStepRecords(this.listRecords(), this.limitToReadableTime(window));
   }
 

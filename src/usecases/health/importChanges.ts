@@ -10,14 +10,22 @@ import {
 } from '../../domain/health/syncState';
 import { hasHubErrorReason, type ChangesPage } from '../../services/healthHub/healthHub';
 import { listStoredSteps, readStepTotals } from './readStepTotals';
-import { callHub, type HubPage, type SyncContext, type WritePage } from './syncContext';
+import {
+  callHub,
+  forEachPage,
+  type HubPage,
+  type SyncContext,
+  type WritePage,
+} from './syncContext';
 import { writeRecordPage } from './writeRecordPage';
 
 async function isStillInHub(context: SyncContext, { id, start }: HubRecord): Promise<boolean> {
-  const { healthHub, type, signal } = context;
   const window = { startAt: start.instant, endAt: addMinutes(start.instant, 1) };
-  const { records } = await callHub(signal, () => healthHub.readRecords(type, window, null));
-  return records.some((record) => record.id === id);
+  const recordIds: string[] = [];
+  await forEachPage(context, window, (records) => {
+    recordIds.push(...records.map((record) => record.id));
+  });
+  return recordIds.includes(id);
 }
 
 /** Keeps each record's last version, and asks the hub about ids that were upserted and deleted. */

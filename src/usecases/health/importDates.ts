@@ -9,32 +9,24 @@ import {
 import type { HealthType } from '../../domain/health/healthTypes';
 import { listStepDays } from '../../domain/health/stepDays';
 import { getRangeWindow } from '../../domain/health/syncState';
-import { hasHubErrorReason, type RecordPage } from '../../services/healthHub/healthHub';
+import { hasHubErrorReason } from '../../services/healthHub/healthHub';
 import { readStepTotals } from './readStepTotals';
-import { callHub, type SyncContext, type WritePage } from './syncContext';
+import { forEachPage, type SyncContext, type WritePage } from './syncContext';
 import { writeRecordPage } from './writeRecordPage';
 
 function getUnreadableDayId(type: HealthType, localDate: LocalDate): string {
   return `day:${type}:${localDate}`;
 }
 
-/** Reads and stores one page at a time. */
 async function importPages(context: SyncContext, range: DateRange): Promise<void> {
-  const { database, healthHub, clock, type, signal } = context;
-  const window = getRangeWindow(range, clock.getOffsetMinutes);
-  let pageToken: string | null = null;
-  do {
-    const { records, nextPageToken }: RecordPage = await callHub(signal, () =>
-      healthHub.readRecords(type, window, pageToken),
-    );
+  const { database, clock, type } = context;
+  await forEachPage(context, getRangeWindow(range, clock.getOffsetMinutes), async (records) => {
     const writePage: WritePage =
       type === 'steps'
         ? await readStepTotals(context, listStepDays(records, clock.getOffsetMinutes))
         : (transaction) => writeRecordPage(transaction, context, { records, deletedRecordIds: [] });
-    if (records.length > 0) await database.runTransaction(writePage);
-    pageToken = nextPageToken;
-  } while (pageToken !== null);
-
+    await database.runTransaction(writePage);
+  });
   const dayIds = listDates(range).map((localDate) => getUnreadableDayId(type, localDate));
   await database.runTransaction((transaction) => replaceSkippedRecords(transaction, dayIds, []));
 }

@@ -1,6 +1,7 @@
 import type { Transaction } from '../../db/database';
 import type { HealthType } from '../../domain/health/healthTypes';
-import type { HubRecord } from '../../domain/health/hubRecord';
+import type { HubRecord, TimeWindow } from '../../domain/health/hubRecord';
+import type { RecordPage } from '../../services/healthHub/healthHub';
 import type { Services } from '../services';
 
 /** What the steps of one type's sync share. */
@@ -33,4 +34,20 @@ export function callHub<Result>(
       .then(resolve, reject)
       .finally(() => signal.removeEventListener('abort', rejectAsAborted));
   });
+}
+
+/** Reads the window one page at a time; the next page is requested only after handlePage ends. */
+export async function forEachPage(
+  { healthHub, type, signal }: SyncContext,
+  window: TimeWindow,
+  handlePage: (records: HubRecord[]) => Promise<void> | void,
+): Promise<void> {
+  let pageToken: string | null = null;
+  do {
+    const page: RecordPage = await callHub(signal, () =>
+      healthHub.readRecords(type, window, pageToken),
+    );
+    if (page.records.length > 0) await handlePage(page.records);
+    pageToken = page.nextPageToken;
+  } while (pageToken !== null);
 }

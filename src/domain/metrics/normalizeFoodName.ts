@@ -7,7 +7,7 @@ pluralize.addUncountableRule(
   /\b(chips|crisps|fries|greens|grits|leftovers|molasses|nachos|oats)$/i,
 );
 pluralize.addSingularRule(
-  /(brownie|blondie|brioche|ganache|mousse|quiche|toastie|veggie)s$/i,
+  /(blondie|brioche|brownie|cookie|ganache|mousse|quiche|toastie|veggie)s$/i,
   '$1',
 );
 pluralize.addSingularRule(/\b(chill?i)e?s$/i, '$1');

@@ -10,14 +10,16 @@ interface SparklineProps {
   /** One value per day; null is a day without data. The last bar is highlighted. */
   values: readonly (number | null)[];
   color: ForegroundColor;
+  /** The values of the shortest and the tallest possible bar; defaults to those of `values`. */
+  extent?: { min: number; max: number };
 }
 
 /** Decorative bars beside a value, scaled from the lowest value to the highest. */
-export function Sparkline({ values, color }: SparklineProps): ReactNode {
+export function Sparkline({ values, color, extent }: SparklineProps): ReactNode {
   const colors = useColors();
   const knownValues = values.filter((value) => value !== null);
-  const lowest = Math.min(...knownValues);
-  const spread = Math.max(...knownValues) - lowest;
+  const lowest = extent?.min ?? Math.min(...knownValues);
+  const spread = (extent?.max ?? Math.max(...knownValues)) - lowest;
 
   const getBarHeight = (value: number | null): number => {
     if (value === null || value === 0) return MISSING_BAR_HEIGHT;

@@ -23,15 +23,14 @@ export function TrendCard(props: TrendCardProps): ReactNode {
     () => buildTrendModel(dailyValues, metricId, secondMetricId, formatter),
     [dailyValues, metricId, secondMetricId, formatter],
   );
-  const { label, dimension } = getMetric(metricId);
   if (!model) {
     return (
       <Card testID="chart.empty">
         <EmptyState
           icon="analytics"
-          color={dimension}
+          color={getMetric(metricId).dimension}
           title="Not enough data yet."
-          message={`${label} gets a chart once ${MIN_TREND_DAY_COUNT} of these ${dailyValues.dates.length} days have data.`}
+          message={`A chart appears once ${MIN_TREND_DAY_COUNT} of these ${dailyValues.dates.length} days have a value.`}
         />
       </Card>
     );

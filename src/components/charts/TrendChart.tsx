@@ -3,7 +3,6 @@ import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useFormatter } from '../../context/FormatterContext';
 import {
-  describeTrend,
   describeTrendDay,
   findNearestIndex,
   type TrendModel,
@@ -39,7 +38,8 @@ export function TrendChart({ model, plotHeight = 170 }: TrendChartProps): ReactN
   const { dates, series, selectableIndexes } = model;
   const [first, second] = series;
   const selectedIndex =
-    selectableIndexes.find((index) => dates[index] === selectedDate) ?? findNearestIndex(model, 1);
+    selectableIndexes.find((index) => dates[index] === selectedDate) ??
+    first.values.findLastIndex((value) => value !== null);
   const cursorX = (selectedIndex / (dates.length - 1)) * plotWidth;
 
   const selectDayAt = ({ x }: { x: number }): void => {
@@ -56,6 +56,7 @@ export function TrendChart({ model, plotHeight = 170 }: TrendChartProps): ReactN
     Gesture.Pan()
       .activeOffsetX([-SCRUB_THRESHOLD, SCRUB_THRESHOLD])
       .runOnJS(true)
+      .onStart(selectDayAt)
       .onUpdate(selectDayAt)
       .withTestId('chart.scrub'),
     Gesture.Tap().runOnJS(true).onStart(selectDayAt),
@@ -75,7 +76,7 @@ export function TrendChart({ model, plotHeight = 170 }: TrendChartProps): ReactN
             <View
               accessible
               role="slider"
-              aria-label={describeTrend(model, formatter)}
+              aria-label="Selected day"
               aria-valuemin={0}
               aria-valuemax={dates.length - 1}
               aria-valuenow={selectedIndex}
@@ -120,7 +121,7 @@ export function TrendChart({ model, plotHeight = 170 }: TrendChartProps): ReactN
       </View>
       {model.isSmoothed && (
         <AppText variant="caption" color="textMuted" isCentered>
-          Each dot is a day. The line is a moving average.
+          Dots are days, lines are moving averages.
         </AppText>
       )}
     </View>

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart, type LineChartSeries } from 'react-native-chart-kit/v2';
 import Svg, { Path } from 'react-native-svg';
-import type { TrendModel } from '../../domain/charts/trendModel';
+import type { TrendModel, TrendSeries } from '../../domain/charts/trendModel';
 import type { DailySeries } from '../../domain/metrics/dailyValues';
 import { useColors } from '../../theme';
 import { getSeriesColor } from './seriesColor';
@@ -10,9 +10,24 @@ import { getSeriesColor } from './seriesColor';
 /** The margin that LineChart keeps around its plot when it draws no labels. */
 const PLOT_MARGIN = { top: 16, right: 18, bottom: 12, left: 10 };
 const TRANSPARENT_THEME = { background: 'transparent', plotBackground: 'transparent' };
-const DASH_PATTERN = [4, 5];
+const MAX_BOLD_LINE_DAY_COUNT = 45;
 
 type ChartRow = { dayIndex: number; first: number | null; second: number | null };
+
+function getLineStyle(model: TrendModel, series: TrendSeries): Partial<LineChartSeries<ChartRow>> {
+  if (series.metric.scale.kind === 'presence' && !model.isSmoothed) {
+    // The days with a tag become bands, behind which the other line stays readable.
+    return { curve: 'step', area: true, strokeWidth: 1, strokeOpacity: 0.6 };
+  }
+  const isDense = model.dates.length > MAX_BOLD_LINE_DAY_COUNT && !model.isSmoothed;
+  return series === model.series[0]
+    ? { curve: 'monotone', area: true, strokeWidth: isDense ? 1.75 : 2.5 }
+    : {
+        curve: 'monotone',
+        strokeDasharray: isDense ? [2, 3] : [4, 5],
+        strokeWidth: isDense ? 1 : 2,
+      };
+}
 
 interface TrendLinesProps {
   model: TrendModel;
@@ -38,12 +53,10 @@ export const TrendLines = memo(function TrendLines(props: TrendLinesProps): Reac
     first: lineHeight,
     second: second?.lineHeights[dayIndex] ?? null,
   }));
-  const lines = model.series.map(({ metric }, index): LineChartSeries<ChartRow> => ({
-    color: colors[getSeriesColor(metric, first.metric)],
-    curve: metric.scale.kind === 'presence' && !model.isSmoothed ? 'step' : 'monotone',
-    ...(index === 0
-      ? { yKey: 'first', strokeWidth: 2.5, area: true }
-      : { yKey: 'second', strokeWidth: 2, strokeDasharray: DASH_PATTERN }),
+  const lines = model.series.map((series, index): LineChartSeries<ChartRow> => ({
+    yKey: index === 0 ? 'first' : 'second',
+    color: colors[getSeriesColor(series.metric, first.metric)],
+    ...getLineStyle(model, series),
   }));
 
   // One path of zero-length segments with round caps is far cheaper than a year of circles.
@@ -65,7 +78,7 @@ export const TrendLines = memo(function TrendLines(props: TrendLinesProps): Reac
             key={metric.id}
             d={buildDotPath(dotHeights)}
             stroke={lines[index]?.color}
-            strokeWidth={model.isSmoothed ? 2.5 : 6}
+            strokeWidth={model.isSmoothed ? 2.5 : 5}
             strokeOpacity={model.isSmoothed ? 0.35 : 1}
             strokeLinecap="round"
             testID="chart.dots"

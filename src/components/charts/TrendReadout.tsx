@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../context/FormatterContext';
-import type { TrendModel } from '../../domain/charts/trendModel';
+import { describeTrend, type TrendModel } from '../../domain/charts/trendModel';
 import { getValueText } from '../../domain/metrics/formatMetric';
 import { SPACING, useIsLargeText } from '../../theme';
 import { AppText } from '../ui';
 import { MetricValueText } from './MetricValueText';
 import { getSeriesColor } from './seriesColor';
 
-/** The selected day's date and values. */
+/** The selected day's values. TalkBack reads the chart's summary here, and each day on the plot. */
 export function TrendReadout(props: { model: TrendModel; selectedIndex: number }): ReactNode {
   const { model, selectedIndex } = props;
   const formatter = useFormatter();
@@ -16,7 +16,13 @@ export function TrendReadout(props: { model: TrendModel; selectedIndex: number }
   const dateStyle = model.isSmoothed ? 'shortWithYear' : 'medium';
   const dateText = formatter.formatDate(model.dates[selectedIndex] ?? '', dateStyle);
   return (
-    <View style={isStacked ? styles.column : styles.row}>
+    <View
+      accessible
+      role="img"
+      aria-label={describeTrend(model, formatter)}
+      testID="chart.summary"
+      style={isStacked ? styles.column : styles.row}
+    >
       {model.series.map(({ metric, values }, index) => {
         const value = values[selectedIndex] ?? null;
         return (

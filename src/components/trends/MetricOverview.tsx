@@ -54,15 +54,23 @@ interface OverviewRowProps {
 
 function OverviewRow({ metricId, values, onPress }: OverviewRowProps): ReactNode {
   const { label, dimension } = getMetric(metricId);
-  const mean = summarizeSeries(values)?.mean ?? 0;
-  const average = formatMetricAverage(metricId, mean, useFormatter());
+  const formatter = useFormatter();
+  const statistics = summarizeSeries(values);
+  if (!statistics) return null;
+  const average = formatMetricAverage(metricId, statistics.mean, formatter);
   return (
     <ListRow
       title={label}
       subtitle={`Average ${average}`}
       maxLineCount={2}
       leading={<DimensionIcon dimension={dimension} />}
-      trailing={<Sparkline values={averageBuckets(values, BAR_COUNT)} color={dimension} />}
+      trailing={
+        <Sparkline
+          values={averageBuckets(values, BAR_COUNT)}
+          extent={statistics}
+          color={dimension}
+        />
+      }
       onPress={onPress}
       testID={`trends.row.${metricId}`}
     />

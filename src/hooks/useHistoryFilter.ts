@@ -1,6 +1,4 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useMemo, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import type { LocalDate } from '../domain/dates/localDate';
 import type { Dimension } from '../domain/dimensions';
@@ -34,18 +32,6 @@ export function useHistoryFilter(): HistoryFilterControls {
   const dimension = chosenDimension === 'cycle' && !cycleEnabled ? null : chosenDimension;
   const debouncedText = useDebouncedValue(searchInput?.trim() ?? '', SEARCH_DELAY_MS);
   const searchText = searchInput ? debouncedText : '';
-  const isSearchOpen = searchInput !== null;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSearchOpen) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSearchInput(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSearchOpen]),
-  );
 
   return {
     filter: useMemo(() => ({ dimension, searchText, endDate }), [dimension, searchText, endDate]),

@@ -107,6 +107,23 @@ test('charts a metric of "Everything else" on a press', async () => {
   expect(screen.getByTestId('trends.highest')).toHaveTextContent('95 mg');
 });
 
+test('swaps the metrics when the second is chosen as the first', async () => {
+  await openTrends([...MOODS, ...COFFEES], `${WEEK}&metric=mood&secondMetric=caffeineMg`);
+  await pressByTestId('trends.metric');
+  await pressByTestId('metricPicker.caffeineMg');
+  expect(await screen.findByTestId('chart.secondValue')).toHaveTextContent('4 of 5');
+});
+
+test('lets a later link replace the chosen metrics', async () => {
+  await openTrends([...MOODS, ...COFFEES]);
+  await pressByTestId('trends.secondMetric');
+  await pressByTestId('metricPicker.caffeineMg');
+  await pressByTestId('tab.today');
+  await pressByTestId('today.tile.mood');
+  await pressByTestId('chart.openTrends');
+  expect(await screen.findByTestId('trends.secondMetric')).toHaveTextContent(/Compare/);
+});
+
 test('charts a food whose name has URL punctuation', async () => {
   await openTrends([...MOODS, ...MEALS]);
   await pressByTestId('trends.browse');

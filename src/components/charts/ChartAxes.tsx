@@ -13,7 +13,7 @@ const MAX_DATE_LABEL_COUNT = 4;
 /** Longer ranges are labeled with months. */
 const MAX_DAY_LABELED_COUNT = 120;
 
-function AxisLabel({ text, color }: { text: string; color: ForegroundColor }): ReactNode {
+export function AxisLabel({ text, color }: { text: string; color: ForegroundColor }): ReactNode {
   return (
     <AppText
       color={color}

@@ -5,6 +5,7 @@ import { listOverviewMetricIds, type MetricSlot } from '../../domain/charts/tren
 import { getSeries, listMetricIds, type DailyValues } from '../../domain/metrics/dailyValues';
 import type { MetricId } from '../../domain/metrics/metric';
 import { TrendCard } from '../charts/TrendCard';
+import { LinkSummary } from '../patterns/LinkSummary';
 import { EmptyState } from '../ui';
 import { MetricChips } from './MetricChips';
 import { MetricOverview } from './MetricOverview';
@@ -39,6 +40,7 @@ export function TrendsContent(props: TrendsContentProps): ReactNode {
       {hasEnoughData(dailyValues, metricId) && (
         <TrendStatistics metricId={metricId} values={getSeries(dailyValues, metricId)} />
       )}
+      {secondMetricId && <LinkSummary firstId={metricId} secondId={secondMetricId} />}
       <MetricOverview
         dailyValues={dailyValues}
         metricIds={listOverviewMetricIds(dailyValues).filter(

@@ -36,6 +36,8 @@ export class DatabaseError extends Error {
   }
 }
 
+const MAX_WAL_BYTES = 4 * 1024 * 1024;
+
 export function createDatabase(
   executeSql: ExecuteSql,
   migrations: readonly Migration[] = bundledMigrations,
@@ -55,6 +57,8 @@ export function createDatabase(
     open: () =>
       enqueueTask(async () => {
         await executeOrThrow('PRAGMA journal_mode = WAL', []);
+        // A restore is one transaction; without a limit, the log file would keep that size.
+        await executeOrThrow(`PRAGMA journal_size_limit = ${MAX_WAL_BYTES}`, []);
         await executeOrThrow('PRAGMA secure_delete = ON', []);
         await applyMigrations(executeOrThrow, migrations);
       }),

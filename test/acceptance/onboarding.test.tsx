@@ -47,6 +47,15 @@ describe('the intro', () => {
     expect(services.settingsStore.getValue().aiConsent).toBe(false);
   });
 
+  test('ends on Today, with nothing to go back to', async () => {
+    await openFirstRun('/onboarding/health');
+
+    await pressByTestId('health.skip');
+
+    expect(await screen.findByTestId('today')).toBeOnTheScreen();
+    expect(router.canGoBack()).toBe(false);
+  });
+
   test('goes back a step', async () => {
     await openFirstRun();
     await pressByTestId('onboarding.continue');

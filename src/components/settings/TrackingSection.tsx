@@ -4,6 +4,7 @@ import { joinSummaryParts } from '../../domain/text/labels';
 import { useReminderPermission } from '../../hooks/useReminder';
 import { useSetting } from '../../hooks/useSettings';
 import { useTileChoices } from '../../hooks/useTileChoices';
+import { HealthConnectRow } from '../health/HealthConnectRow';
 import { ListGroup, Section } from '../ui';
 import { CycleTrackingRow } from './CycleTrackingRow';
 import { LinkRow } from './LinkRow';
@@ -22,6 +23,7 @@ export function TrackingSection(): ReactNode {
   return (
     <Section title="Tracking">
       <ListGroup>
+        <HealthConnectRow />
         <CycleTrackingRow />
         <LinkRow
           screenName="units"

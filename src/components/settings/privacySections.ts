@@ -43,17 +43,17 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
       {
         icon: 'restaurant-outline',
         title: 'Meals',
-        text: "Parse sends the transcript's text, never audio. Analyse sends one resized photo. Gut guidance sends that one meal.",
+        text: "Parse sends the transcript's text, never audio. Analyse sends one resized photo. Gut guidance sends that meal\'s name, type, items and tags.",
       },
       {
         icon: 'sparkles-outline',
         title: 'Insights',
-        text: 'Daily values for up to 90 days, and the patterns found on your phone. No notes.',
+        text: 'Daily values for up to 90 days, with the names of your foods, tags and substances; the patterns found on your phone; and topics you rated down. No notes.',
       },
       {
         icon: 'chatbubble-outline',
         title: 'Ask',
-        text: 'Your question, the last 10 messages and a summary of your log. Notes are included only if you ask about them, and you can remove them before sending.',
+        text: 'Your question, the last 10 messages, the same daily values and patterns, monthly averages of older data, and the days of any month you name. Notes are included only if you ask about them, and you can remove them before sending.',
       },
       {
         icon: 'flower-outline',
@@ -68,7 +68,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
       {
         icon: 'share-outline',
         title: 'Exports and reports',
-        text: 'They are made on this phone and go only to the app that you pick. They are not encrypted. Tessera removes its copy at the next launch.',
+        text: 'They are made on this phone and go only to the app that you pick. They are not encrypted, and a backup holds your whole log, cycle data included. Tessera removes its copy at the next launch.',
       },
       {
         icon: 'bulb-outline',
@@ -83,7 +83,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
       {
         icon: 'watch-outline',
         title: 'Health Connect',
-        text: 'Reads the data types that you choose. Tessera never writes to it.',
+        text: 'Reads the types that you choose, only while Tessera is open: sleep, steps, workouts, weight, periods, HRV, resting heart rate, blood oxygen, temperature, water and glucose. Data older than 30 days is read only if you ask. Tessera never writes to it.',
       },
       {
         icon: 'camera-outline',

@@ -12,8 +12,8 @@ interface DialogProps {
   isVisible: boolean;
   title: string;
   message?: string;
-  /** Called by the back gesture and the dismiss button. */
-  onDismiss: () => void;
+  /** Called by the back gesture and the dismiss button. Without it, the dialog has neither. */
+  onDismiss?: () => void;
   dismissLabel?: string;
   /** Buttons above the dismiss button, the main one first. */
   actions?: readonly ButtonProps[];
@@ -42,7 +42,7 @@ export function Dialog({
       navigationBarTranslucent
       animationType={animationType}
       aria-label={title}
-      onRequestClose={onDismiss}
+      onRequestClose={() => onDismiss?.()}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
@@ -58,12 +58,14 @@ export function Dialog({
               {actions.map((action) => (
                 <Button key={action.label} {...action} />
               ))}
-              <Button
-                variant="text"
-                label={dismissLabel}
-                onPress={onDismiss}
-                testID="dialog.dismiss"
-              />
+              {onDismiss && (
+                <Button
+                  variant="text"
+                  label={dismissLabel}
+                  onPress={onDismiss}
+                  testID="dialog.dismiss"
+                />
+              )}
             </View>
           </View>
         </View>

@@ -1,4 +1,5 @@
-import { openApp, pressDevControls, test } from '../e2e/preview';
+import { leaveAppForMinutes } from '../e2e/leaveApp';
+import { answerPicker, openApp, pressDevControls, test } from '../e2e/preview';
 import { captureState } from './captureState';
 
 test('intro', async ({ page }) => {
@@ -29,4 +30,39 @@ test('reminder', async ({ page }) => {
   await pressDevControls(page, 'dev.notifications');
   await page.getByTestId('reminder.toggle').click();
   await captureState(page, 'reminder-denied');
+});
+
+test('app lock', async ({ page }) => {
+  await openApp(page, 'empty', '/settings');
+  await pressDevControls(page, 'dev.authentication.noScreenLock');
+  await page.getByTestId('settings.appLock').click();
+  await captureState(page, 'lock-needs-screen-lock');
+  await page.getByTestId('dialog.dismiss').click();
+
+  for (const result of ['cancelled', 'failed', 'noScreenLock']) {
+    await page.reload();
+    await pressDevControls(page, 'dev.authentication.success');
+    const lockSwitch = page.getByTestId('settings.appLock');
+    if (!(await lockSwitch.isChecked())) await lockSwitch.click();
+    await pressDevControls(page, `dev.authentication.${result}`);
+    await leaveAppForMinutes(page, 2);
+    await captureState(page, `lock-${result}`);
+  }
+});
+
+test('report', async ({ page }) => {
+  await openApp(page, 'empty', '/settings/report');
+  await captureState(page, 'report');
+  await page.getByTestId('report.share').click();
+  await page.getByText(/Nothing is logged/).waitFor();
+  await captureState(page, 'report-empty', page.getByTestId('report.hasNotes'));
+  await pressDevControls(page, 'dev.sqlFault.stallReads');
+  await page.getByTestId('report.share').click();
+  await captureState(page, 'report-loading');
+  await pressDevControls(page, 'dev.sqlFault.failReads');
+  await page.getByText(/Couldn't make the report/).waitFor();
+  await captureState(page, 'report-error');
+  await page.getByTestId('report.startDate').click();
+  await answerPicker(page, '2024-01-01');
+  await captureState(page, 'report-too-long');
 });

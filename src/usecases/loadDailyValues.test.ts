@@ -120,6 +120,18 @@ describe('cycle data', () => {
     expect(listMetricIds(await loadValues({ entries }))).toEqual([]);
   });
 
+  test('counts a symptom as absent only from the first logged period on', async () => {
+    const { series } = await loadValues({
+      entries: [
+        buildEntry('weight', '2026-04-06 07:00'),
+        buildEntry('cycle', '2026-04-07 08:00', { symptoms: ['cramps'] }),
+        buildEntry('weight', '2026-04-08 07:00'),
+      ],
+      cycleEnabled: true,
+    });
+    expect(series['symptom.cramps']).toEqual([null, 1, 0]);
+  });
+
   test('gives late days no phase', async () => {
     const lateCycle = [buildEntry('cycle', '2026-03-11 08:00')];
     const { series } = await loadValues({ entries: lateCycle, cycleEnabled: true });

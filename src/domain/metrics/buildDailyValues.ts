@@ -1,4 +1,4 @@
-import type { CycleHistory } from '../cycle/cycleHistory';
+import { findCycle, type CycleHistory } from '../cycle/cycleHistory';
 import { getCycleStatus } from '../cycle/cycleStatus';
 import { listDates, type DateRange, type LocalDate } from '../dates/localDate';
 import { filterEntriesByType, type Entry } from '../entries/entry';
@@ -35,7 +35,7 @@ type ZeroRule = NonNullable<MetricDefinition['zeroOn']>;
 /** Returns, for each rule, the indexes of the dates on which a missing record means 0. */
 function listZeroIndexes(
   dates: readonly LocalDate[],
-  { entries, typedVitalDates }: DailyValuesInput,
+  { entries, typedVitalDates, cycleHistory = [] }: DailyValuesInput,
   phaseDates: ReadonlySet<LocalDate>,
 ): Record<ZeroRule, number[]> {
   const userEnteredDates = new Set(typedVitalDates);
@@ -48,10 +48,10 @@ function listZeroIndexes(
   }
   const listIndexes = (matchingDates: ReadonlySet<LocalDate>): number[] =>
     dates.flatMap((date, index) => (matchingDates.has(date) ? index : []));
-  const userEnteredIndexes = listIndexes(userEnteredDates);
+  const cycleTrackedDates = [...userEnteredDates].filter((date) => findCycle(cycleHistory, date));
   return {
-    trackedDay: userEnteredIndexes,
-    userEnteredDay: userEnteredIndexes,
+    trackedDay: listIndexes(userEnteredDates),
+    cycleTrackedDay: listIndexes(new Set(cycleTrackedDates)),
     mealDay: listIndexes(mealDates),
     moodDay: listIndexes(moodDates),
     phaseDay: listIndexes(phaseDates),

@@ -23,9 +23,10 @@ export interface MetricDefinition {
   aggregation: 'mean' | 'sum' | 'max';
   /**
    * The days without a record that count as 0; all others are null. `trackedDay` is a day with
-   * any user-entered record, from the metric's first record on.
+   * any user-entered record, from the metric's first record on; `cycleTrackedDay` is such a day
+   * from the first logged period on.
    */
-  zeroOn?: 'trackedDay' | 'userEnteredDay' | 'mealDay' | 'moodDay' | 'phaseDay';
+  zeroOn?: 'trackedDay' | 'cycleTrackedDay' | 'mealDay' | 'moodDay' | 'phaseDay';
 }
 
 const DURATION = { kind: 'duration' } as const;
@@ -131,5 +132,5 @@ export const METRIC_FAMILIES = {
   food: { dimension: 'meal', ...PRESENCE, zeroOn: 'mealDay' },
   substance: DOSE_TOTAL,
   phase: { dimension: 'cycle', ...PRESENCE, zeroOn: 'phaseDay' },
-  symptom: { dimension: 'cycle', ...PRESENCE, zeroOn: 'userEnteredDay' },
+  symptom: { dimension: 'cycle', ...PRESENCE, zeroOn: 'cycleTrackedDay' },
 } satisfies Record<string, Omit<MetricDefinition, 'label'>>;

@@ -31,9 +31,9 @@ function describeMetrics(input: ChatInput, metricIds: string[]): string[] {
   return input.metrics.flatMap((metric, index) => {
     const periodMean = metricIds.includes(metric.id) && formatMean(rows, metric, index);
     if (!periodMean) return [];
-    const usualMean = formatMean(input.dailyRows, metric, index);
+    const usualMean = formatMean(input.dailyRows, metric, index) ?? periodMean;
     const period = hasNamedMonth ? 'then' : 'this past week';
-    const comparison = usualMean && usualMean !== periodMean ? `; your usual is ${usualMean}` : '';
+    const comparison = usualMean !== periodMean ? `; your usual is ${usualMean}` : ', as usual';
     return [`**${metric.label}** averaged ${periodMean} ${period}${comparison}.`];
   });
 }
@@ -45,11 +45,11 @@ export function composeAnswer(input: ChatInput): AiResults['sendChatMessage'] {
   const patternLines = input.candidatePatterns
     .filter(({ evidenceGrade, outcome }) => evidenceGrade !== 'weak' && metricIds.includes(outcome))
     .slice(0, 2)
-    .map((pattern) => `- ${describePattern(input, pattern)}.`);
+    .map((pattern) => `${describePattern(input, pattern)}.`);
   const [latestNote] = input.notes;
   const paragraphs = [
     ...describeMetrics(input, metricIds),
-    patternLines.join('\n'),
+    patternLines.length > 0 && `**Over the longer run:** ${patternLines.join(' ')}`,
     latestNote && `Your latest note says: "${latestNote.text}"`,
   ].filter(Boolean);
   return {

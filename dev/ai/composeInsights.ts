@@ -1,5 +1,6 @@
-import type { CandidatePattern, InsightsInput, LogSummary } from '../../src/domain/ai/aiRequest';
+import type { InsightsInput, LogSummary } from '../../src/domain/ai/aiRequest';
 import type { AiResults } from '../../src/domain/ai/aiResults';
+import type { GradedPair } from '../../src/domain/patterns/pattern';
 import { capitalizeLabel } from '../../src/domain/text/labels';
 
 const MAX_CARD_COUNT = 3;
@@ -18,7 +19,7 @@ function getLabel(summary: LogSummary, metricId: string): string {
 }
 
 /** "Caffeine is linked to less sleep the next day". */
-export function describePattern(summary: LogSummary, pattern: CandidatePattern): string {
+export function describePattern(summary: LogSummary, pattern: GradedPair): string {
   const [lowerWord, higherWord] = /Minutes|bloating|Pain|Mg|Drinks|energy/.test(pattern.outcome)
     ? ['less', 'more']
     : ['lower', 'higher'];
@@ -30,7 +31,7 @@ export function describePattern(summary: LogSummary, pattern: CandidatePattern):
 
 /** Writes a card for each leading candidate pattern, and none without one. */
 export function composeInsights(input: InsightsInput): AiResults['generateInsights'] {
-  const isMuted = ({ predictor, outcome }: CandidatePattern): boolean =>
+  const isMuted = ({ predictor, outcome }: GradedPair): boolean =>
     input.mutedTopics.some((topic) => topic.includes(predictor) && topic.includes(outcome));
   const patterns = input.candidatePatterns.filter((pattern) => !isMuted(pattern));
   return {

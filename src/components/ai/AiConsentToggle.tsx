@@ -6,8 +6,8 @@ import { ToggleRow } from '../ui';
 
 export function describeAiConsent(host: string | null): string {
   return (
-    'When you tap an AI button, the meal, photo or summary of your log that it needs is sent to ' +
-    `${host ?? 'a language model provider that you choose'}. Nothing is sent at any other time.`
+    'Only when you tap an AI button, a meal, a photo or a summary of your log is sent to ' +
+    (host ? `the language model at ${host}.` : 'a language model provider that you choose.')
   );
 }
 

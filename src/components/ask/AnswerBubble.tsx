@@ -6,6 +6,11 @@ import { RADIUS, SPACING, useColors, useStyles, type Colors } from '../../theme'
 import { AppText, Divider, Icon, Row } from '../ui';
 import { AnswerText } from './AnswerText';
 
+/** Makes the spaces inside each date non-breaking, so that a line never ends within one. */
+function keepDatesWhole(rangeText: string): string {
+  return rangeText.replaceAll(' ', '\u00A0').replace('\u00A0to\u00A0', ' to ');
+}
+
 export function AnswerBubble({ answer }: { answer: ChatMessage }): ReactNode {
   const styles = useStyles(createStyles);
   const { formatDateRange } = useFormatter();
@@ -18,7 +23,7 @@ export function AnswerBubble({ answer }: { answer: ChatMessage }): ReactNode {
         <Icon name="calendar-outline" size={15} color="textMuted" />
         <AppText variant="caption" color="textMuted" style={styles.source}>
           {startDate && endDate
-            ? `Based on your data${hasNotes ? ' and notes' : ''} from ${formatDateRange({ startDate, endDate })}`
+            ? `Based on your data${hasNotes ? ' and notes' : ''} from ${keepDatesWhole(formatDateRange({ startDate, endDate }))}`
             : 'Your log had no data yet'}
         </AppText>
       </Row>

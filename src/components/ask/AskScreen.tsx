@@ -1,25 +1,17 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { isUrgentQuestion } from '../../domain/ai/questionTopics';
 import { useAiAccess, useAiBlocker } from '../../hooks/ai/useAiAccess';
 import { useChat } from '../../hooks/ai/useChat';
 import { useChatDraft } from '../../hooks/ai/useChatDraft';
 import { useSetting } from '../../hooks/useSettings';
 import { SCREEN_MARGIN, SPACING } from '../../theme';
 import { AiConsentToggle } from '../ai/AiConsentToggle';
-import {
-  Dialog,
-  DimensionIcon,
-  Icon,
-  IconButton,
-  ListGroup,
-  ListRow,
-  QueryContent,
-  Screen,
-  TabHeader,
-} from '../ui';
+import { Dialog, IconButton, ListGroup, QueryContent, Screen, TabHeader } from '../ui';
 import { AskWelcome } from './AskWelcome';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
+import { SuggestionList } from './SuggestionList';
 import { SUGGESTED_QUESTIONS } from './suggestedQuestions';
 
 export function AskScreen(): ReactNode {
@@ -37,6 +29,8 @@ export function AskScreen(): ReactNode {
       (cycleEnabled || dimension !== 'cycle') &&
       !messages?.some((message) => message.text === text),
   );
+  const latestQuestion = messages?.filter((message) => message.role === 'user').at(-1);
+  const hasSuggestionChips = latestQuestion && !isUrgentQuestion(latestQuestion.text);
   // Offline, a suggestion waits in the field until it can be sent.
   const selectSuggestion = (question: string): void =>
     isBlocked ? draftState.setText(question) : chat.sendQuestion({ question, hasNotes: false });
@@ -54,20 +48,6 @@ export function AskScreen(): ReactNode {
       <AiConsentToggle />
     </ListGroup>
   );
-  const suggestionList = (
-    <ListGroup>
-      {suggestions.map(({ text, dimension }) => (
-        <ListRow
-          key={text}
-          title={text}
-          leading={<DimensionIcon dimension={dimension} />}
-          trailing={<Icon name="arrow-up" size={18} color="textMuted" />}
-          onPress={() => selectSuggestion(text)}
-          testID="ask.suggestion"
-        />
-      ))}
-    </ListGroup>
-  );
 
   return (
     <Screen
@@ -82,7 +62,13 @@ export function AskScreen(): ReactNode {
             hasMessages ? (
               <MessageList messages={loadedMessages} chat={chat} />
             ) : (
-              <AskWelcome>{isAiOn ? suggestionList : consentToggle}</AskWelcome>
+              <AskWelcome>
+                {!isAiOn && consentToggle}
+                <SuggestionList
+                  suggestions={suggestions}
+                  onSelect={isAiOn ? selectSuggestion : null}
+                />
+              </AskWelcome>
             )
           }
         </QueryContent>
@@ -91,11 +77,15 @@ export function AskScreen(): ReactNode {
         <Composer
           chat={chat}
           draftState={draftState}
-          suggestions={hasMessages ? suggestions : []}
+          suggestions={hasSuggestionChips ? suggestions : []}
           onSelectSuggestion={selectSuggestion}
         />
       )}
-      {!isAiOn && hasMessages && <View style={styles.inset}>{consentToggle}</View>}
+      {!isAiOn && hasMessages && (
+        <ScrollView style={styles.consent} contentContainerStyle={styles.inset}>
+          {consentToggle}
+        </ScrollView>
+      )}
       <Dialog
         isVisible={isClearDialogVisible}
         title="Clear this conversation?"
@@ -119,5 +109,6 @@ export function AskScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   conversation: { flex: 1 },
+  consent: { flexGrow: 0, maxHeight: '50%' },
   inset: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.md },
 });

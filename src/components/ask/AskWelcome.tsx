@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { NOT_MEDICAL_NOTE } from '../../domain/notices';
 import { SCREEN_MARGIN, SPACING } from '../../theme';
-import { AppText, Card, IconTile } from '../ui';
+import { AppText, Card, Icon, Row } from '../ui';
 
 /** Fills the tab until there is a message. Its children are the next step. */
 export function AskWelcome({ children }: { children: ReactNode }): ReactNode {
@@ -13,10 +13,12 @@ export function AskWelcome({ children }: { children: ReactNode }): ReactNode {
       testID="ask.welcome"
     >
       <Card isHero style={styles.card}>
-        <IconTile icon="sparkles" color="accent" />
-        <AppText variant="heading" role="heading">
-          Ask anything about your log
-        </AppText>
+        <Row>
+          <Icon name="sparkles" color="accent" />
+          <AppText variant="heading" role="heading" style={styles.heading}>
+            Ask about your log
+          </AppText>
+        </Row>
         <AppText color="textMuted">
           Answers draw on your whole history. Name a month to look at it day by day.
         </AppText>
@@ -31,5 +33,6 @@ export function AskWelcome({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xs },
+  heading: { flex: 1 },
   card: { gap: SPACING.sm },
 });

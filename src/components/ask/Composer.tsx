@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { isUrgentQuestion } from '../../domain/ai/questionTopics';
 import { useAiBlocker } from '../../hooks/ai/useAiAccess';
 import type { Chat } from '../../hooks/ai/useChat';
@@ -34,9 +34,11 @@ export function Composer({
 
   return (
     <View style={styles.composer}>
-      {action.failure && <AiFailureBanner failure={action.failure} />}
-      {/* A question that cannot be sent never gets the notice in the conversation. */}
-      {(isBlocked || error !== null) && isUrgentQuestion(text) && <EmergencyNotice />}
+      <ScrollView style={styles.notices}>
+        {action.failure && <AiFailureBanner failure={action.failure} />}
+        {/* A question that cannot be sent never gets the notice in the conversation. */}
+        {(isBlocked || error !== null) && isUrgentQuestion(text) && <EmergencyNotice />}
+      </ScrollView>
       {hasSuggestions && (
         <ChipRow isScrollable>
           {suggestions.map((suggestion) => (
@@ -95,5 +97,7 @@ function DraftSentData({ draft }: Pick<ChatDraftState, 'draft'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  composer: { gap: SPACING.xs, paddingTop: SPACING.xs, paddingHorizontal: SCREEN_MARGIN },
+  // With large text and the keyboard open, the notices scroll and the field stays visible.
+  notices: { flexGrow: 0 },
+  composer: { flexShrink: 1, gap: SPACING.xs, paddingHorizontal: SCREEN_MARGIN },
 });

@@ -24,47 +24,49 @@ export function QuestionBubble({
   const { text, status, errorCode, refusal, hasNotes } = question;
   const failure = status === 'failed' ? getAiFailure(errorCode ?? 'cancelled', refusal) : null;
   return (
-    <>
-      <View style={styles.column}>
-        <View style={[styles.bubble, failure && styles.failedBubble]} testID="ask.question">
-          <AppText selectable>{text}</AppText>
-          {hasNotes && (
-            <Row gap="xs">
-              <Icon name="document-text-outline" size={14} color="accent" />
-              <AppText variant="captionStrong" color="accent" style={styles.shrinking}>
-                Including your notes
-              </AppText>
-            </Row>
-          )}
-        </View>
-        {failure && (
-          <View style={styles.failure}>
-            <View style={styles.failureText}>
-              <FieldError
-                message={
-                  failure.needsSettings ? `${failure.message} ${failure.nextStep}` : failure.message
-                }
-              />
-            </View>
-            {failure.needsSettings && (
-              <Button
-                variant="text"
-                label="AI settings"
-                onPress={() => router.push('/settings/ai')}
-              />
-            )}
-            <Button
-              variant="text"
-              label="Retry"
-              isDisabled={isRetryDisabled}
-              onPress={onRetry}
-              testID="ask.retry"
-            />
-          </View>
+    <View style={styles.column}>
+      <View style={[styles.bubble, failure && styles.failedBubble]} testID="ask.question">
+        <AppText selectable>{text}</AppText>
+        {hasNotes && (
+          <Row gap="xs">
+            <Icon name="document-text-outline" size={14} color="accent" />
+            <AppText variant="captionStrong" color="accent" style={styles.shrinking}>
+              Including your notes
+            </AppText>
+          </Row>
         )}
       </View>
-      {isUrgentQuestion(text) && <EmergencyNotice />}
-    </>
+      {isUrgentQuestion(text) && (
+        <View style={styles.emergency}>
+          <EmergencyNotice />
+        </View>
+      )}
+      {failure && (
+        <View style={styles.failure}>
+          <View style={styles.failureText}>
+            <FieldError
+              message={
+                failure.needsSettings ? `${failure.message} ${failure.nextStep}` : failure.message
+              }
+            />
+          </View>
+          {failure.needsSettings && (
+            <Button
+              variant="text"
+              label="AI settings"
+              onPress={() => router.push('/settings/ai')}
+            />
+          )}
+          <Button
+            variant="text"
+            label="Retry"
+            isDisabled={isRetryDisabled}
+            onPress={onRetry}
+            testID="ask.retry"
+          />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -81,8 +83,10 @@ const createStyles = (colors: Colors) =>
       backgroundColor: getTint(colors, 'accent'),
     },
     failedBubble: { backgroundColor: colors.surfaceRaised },
+    emergency: { alignSelf: 'stretch', marginTop: SPACING.md },
     shrinking: { flexShrink: 1 },
     failure: {
+      maxWidth: '92%',
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',

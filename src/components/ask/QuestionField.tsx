@@ -6,6 +6,7 @@ import {
   SPACING,
   TYPOGRAPHY,
   useColors,
+  useIsLargeText,
   useStyles,
   type Colors,
 } from '../../theme';
@@ -27,6 +28,7 @@ export function QuestionField(props: QuestionFieldProps): ReactNode {
   const { text, onChangeText, canSend, onSend, isSending, onStop } = props;
   const colors = useColors();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const isActive = canSend || isSending;
   return (
     <View style={styles.field}>
@@ -40,7 +42,7 @@ export function QuestionField(props: QuestionFieldProps): ReactNode {
         cursorColor={colors.accent}
         autoComplete="off"
         testID="ask.input"
-        style={styles.input}
+        style={[styles.input, text === '' && !isLargeText && styles.emptyInput]}
       />
       <Touchable
         label={isSending ? 'Stop' : 'Send'}
@@ -69,6 +71,8 @@ const createStyles = (colors: Colors) =>
       alignItems: 'flex-end',
       padding: SPACING.xs,
       borderRadius: MIN_TOUCH_TARGET / 2 + SPACING.xs,
+      borderWidth: 1,
+      borderColor: colors.border,
       backgroundColor: colors.surface,
     },
     input: {
@@ -82,6 +86,7 @@ const createStyles = (colors: Colors) =>
       outlineWidth: 0,
       outlineStyle: 'solid',
     },
+    emptyInput: { height: MIN_TOUCH_TARGET },
     button: {
       width: MIN_TOUCH_TARGET,
       height: MIN_TOUCH_TARGET,

@@ -10,6 +10,6 @@ export const SUGGESTED_QUESTIONS: readonly SuggestedQuestion[] = [
   { text: 'What helps my sleep?', dimension: 'sleep' },
   { text: 'Which foods upset my gut?', dimension: 'gut' },
   { text: 'Does exercise lift my mood?', dimension: 'activity' },
-  { text: 'How does my cycle affect my energy?', dimension: 'cycle' },
-  { text: 'How was this week compared to usual?', dimension: 'mood' },
+  { text: 'Does my cycle affect my energy?', dimension: 'cycle' },
+  { text: 'How was my week?', dimension: 'mood' },
 ];

@@ -1,11 +1,13 @@
 import type { DateRange, LocalDate } from '../dates/localDate';
 import type { DetailsOf } from '../entries/entry';
+import type { MetricId } from '../metrics/metric';
+import type { GradedPair } from '../patterns/pattern';
 
 /** The limit of a transcript or a question, in characters. */
 export const MAX_AI_TEXT_LENGTH = 1000;
 
 export interface MetricDescription {
-  id: string;
+  id: MetricId;
   label: string;
   unit: string;
 }
@@ -16,22 +18,13 @@ export interface MetricDescription {
  */
 export type MetricRows = string[];
 
-export interface CandidatePattern {
-  predictor: string;
-  outcome: string;
-  lagDays: number;
-  correlation: number;
-  dayCount: number;
-  evidenceGrade: 'strong' | 'preliminary' | 'weak';
-}
-
 export interface LogSummary {
   today: LocalDate;
   /** From the first to the last date that has a value; null for an empty log. */
   range: DateRange | null;
   metrics: MetricDescription[];
   dailyRows: MetricRows;
-  candidatePatterns: CandidatePattern[];
+  candidatePatterns: GradedPair[];
 }
 
 export interface SharedNote {

@@ -1,4 +1,6 @@
 import pluralize from 'pluralize';
+import { DIMENSION_LABELS, DIMENSIONS } from '../dimensions';
+import { getMetric } from '../metrics/metric';
 import { joinSummaryParts } from '../text/labels';
 import type { AiRequest, LogSummary } from './aiRequest';
 
@@ -7,12 +9,22 @@ export interface RequestPart {
   detail: string;
 }
 
+/** "34 measures from Sleep, Mood, Meals". */
+function describeMetrics(metrics: LogSummary['metrics']): string {
+  if (metrics.length === 0) return '';
+  const sentDimensions = metrics.map(({ id }) => getMetric(id).dimension);
+  const labels = DIMENSIONS.filter((dimension) => sentDimensions.includes(dimension)).map(
+    (dimension) => DIMENSION_LABELS[dimension].plural,
+  );
+  return `${pluralize('measure', metrics.length, true)} from ${labels.join(', ')}`;
+}
+
 function describeLogSummary(summary: LogSummary): RequestPart[] {
   const { dailyRows, metrics, candidatePatterns } = summary;
   return [
     {
       title: `Daily values for ${pluralize('day', dailyRows.length, true)}`,
-      detail: metrics.map((metric) => metric.label).join(', '),
+      detail: describeMetrics(metrics),
     },
     {
       title: pluralize('possible pattern', candidatePatterns.length, true),

@@ -1,6 +1,6 @@
 import type { LocalDate } from '../dates/localDate';
 import type { DailyValues } from '../metrics/dailyValues';
-import { getMetric, isMetricId, type MetricId } from '../metrics/metric';
+import { getMetric, type MetricId } from '../metrics/metric';
 import type { GradedPair } from '../patterns/pattern';
 import type { Units } from '../units/units';
 import type { AiRequest, LogSummary } from './aiRequest';
@@ -18,6 +18,7 @@ const MAX_PATTERN_COUNT = 40;
 export interface RecentLog {
   today: LocalDate;
   units: Units;
+  isCycleIncluded: boolean;
   /** The last `RECENT_DAY_COUNT` days, today included. */
   recentValues: DailyValues;
   /** Best evidence first. */
@@ -54,5 +55,5 @@ export function fitRequestToLimit<Request extends AiRequest>(
 }
 
 export function hasCycleMetrics(summary: LogSummary): boolean {
-  return summary.metrics.some(({ id }) => isMetricId(id) && getMetric(id).dimension === 'cycle');
+  return summary.metrics.some(({ id }) => getMetric(id).dimension === 'cycle');
 }

@@ -23,6 +23,7 @@ interface RankingInput {
   olderValues: readonly DailyValues[];
   candidatePatterns: readonly GradedPair[];
   question: string;
+  isCycleIncluded: boolean;
 }
 
 function splitWords(text: string): string {
@@ -40,7 +41,7 @@ function isNamedIn(questionWords: string, id: MetricId): boolean {
  * shown patterns, the fixed ones, tags and frequent foods, and those in weak patterns.
  */
 export function rankMetrics(input: RankingInput): MetricId[] {
-  const { recentValues, olderValues, candidatePatterns, question } = input;
+  const { recentValues, olderValues, candidatePatterns, question, isCycleIncluded } = input;
   const ids = [...new Set([recentValues, ...olderValues].flatMap(listMetricIds))];
   const dayCounts = new Map(ids.map((id) => [id, recentValues.series[id]?.filter(Boolean).length]));
   const getDayCount = (id: MetricId): number => dayCounts.get(id) ?? 0;
@@ -54,18 +55,18 @@ export function rankMetrics(input: RankingInput): MetricId[] {
       .flatMap((pattern) => [pattern.predictor, pattern.outcome]);
   const questionWords = splitWords(question);
 
-  return [
-    ...new Set([
-      ...ids.filter((id) => isNamedIn(questionWords, id)),
-      ...listPatternIds(false),
-      ...ids.filter((id) => getMetric(id).family === null && !DETAIL_METRIC_IDS.includes(id)),
-      ...familyIds.filter((id) => getMetric(id).family === 'trigger'),
-      ...ids.filter((id) => DETAIL_METRIC_IDS.includes(id)),
-      ...familyIds
-        .filter((id) => isFood(id) && getDayCount(id) >= MIN_FREQUENT_FOOD_DAY_COUNT)
-        .slice(0, MAX_FREQUENT_FOOD_COUNT),
-      ...familyIds.filter((id) => !isFood(id)),
-      ...listPatternIds(true),
-    ]),
-  ];
+  const rankedIds = new Set([
+    ...ids.filter((id) => isNamedIn(questionWords, id)),
+    ...listPatternIds(false),
+    ...ids.filter((id) => getMetric(id).family === null && !DETAIL_METRIC_IDS.includes(id)),
+    ...familyIds.filter((id) => getMetric(id).family === 'trigger'),
+    ...ids.filter((id) => DETAIL_METRIC_IDS.includes(id)),
+    ...familyIds
+      .filter((id) => isFood(id) && getDayCount(id) >= MIN_FREQUENT_FOOD_DAY_COUNT)
+      .slice(0, MAX_FREQUENT_FOOD_COUNT),
+    ...familyIds.filter((id) => !isFood(id)),
+    ...listPatternIds(true),
+  ]);
+  // The values may have been read over several transactions, while tracking was briefly on.
+  return [...rankedIds].filter((id) => isCycleIncluded || getMetric(id).dimension !== 'cycle');
 }

@@ -61,7 +61,7 @@ export function reviewInsightDrafts(
   drafts: readonly InsightDraft[],
   { input, patterns, storedInsights, mutedTopics, now }: ReviewContext,
 ): Insight[] {
-  const sentIds = input.metrics.map((metric) => metric.id);
+  const sentIds: string[] = input.metrics.map((metric) => metric.id);
   const cards: Insight[] = [];
   for (const { title, body, metrics: citedIds } of drafts) {
     const metrics = [...new Set(citedIds)];

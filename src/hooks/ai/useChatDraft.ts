@@ -1,3 +1,4 @@
+import pluralize from 'pluralize';
 import { useState } from 'react';
 import { MAX_AI_TEXT_LENGTH } from '../../domain/ai/aiRequest';
 import { mentionsNotes } from '../../domain/ai/questionTopics';
@@ -27,7 +28,7 @@ export function useChatDraft(): ChatDraftState {
     toggleNotes: canIncludeNotes ? () => setAreNotesRemoved(!areNotesRemoved) : null,
     error:
       excessLength > 0
-        ? `That is too long to send. Shorten it to ${MAX_AI_TEXT_LENGTH} characters.`
+        ? `That is too long to send. Shorten it by ${pluralize('character', excessLength, true)}.`
         : null,
     clearDraft: () => {
       setText('');

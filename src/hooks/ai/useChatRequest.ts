@@ -25,7 +25,7 @@ export function useChatRequestQuery(): (draft: ChatDraft) => ChatRequestQuery {
   const scope = {
     today: useToday(),
     units: useFormatter().units,
-    cycleEnabled: useSetting('cycleEnabled'),
+    isCycleIncluded: useSetting('cycleEnabled'),
   };
   return (draft) => ({
     queryKey: [...CHAT_REQUEST_KEY, scope, draft],

@@ -39,9 +39,10 @@ export function useInsightGeneration(cards: InsightCards): InsightGeneration {
   const today = useToday();
   const { units } = useFormatter();
   const isAiOn = useAiAccess().status === 'on';
+  const isCycleIncluded = useSetting('cycleEnabled');
   const patternsQuery = usePatterns();
   const valuesQuery = useLogQuery(
-    ['recentValues', today, useSetting('cycleEnabled')],
+    ['recentValues', today, isCycleIncluded],
     () => loadRecentValues(services, today),
     { enabled: isAiOn },
   );
@@ -56,9 +57,12 @@ export function useInsightGeneration(cards: InsightCards): InsightGeneration {
   const request = useMemo(
     () =>
       recentValues && candidatePatterns && mutedTopics
-        ? buildInsightsRequest({ today, units, recentValues, candidatePatterns }, mutedTopics)
+        ? buildInsightsRequest(
+            { today, units, isCycleIncluded, recentValues, candidatePatterns },
+            mutedTopics,
+          )
         : null,
-    [today, units, recentValues, candidatePatterns, mutedTopics],
+    [today, units, isCycleIncluded, recentValues, candidatePatterns, mutedTopics],
   );
   const recordedDayCount = useMemo(
     () => (recentValues ? listRecordedDates(recentValues).length : null),

@@ -37,12 +37,12 @@ export function loadRecentValues(services: LogServices, today: LocalDate): Promi
  */
 export async function loadFullLog(
   services: LogServices,
-  { today, units }: Pick<RecentLog, 'today' | 'units'>,
+  scope: Pick<RecentLog, 'today' | 'units' | 'isCycleIncluded'>,
 ): Promise<FullLog> {
+  const { today } = scope;
   const { dailyValues, patterns } = await loadPatterns(services, today);
   const log: FullLog = {
-    today,
-    units,
+    ...scope,
     recentValues: await loadRecentValues(services, today),
     candidatePatterns: listCandidatePatterns(dailyValues, patterns),
     monthlyValues: [],

@@ -21,8 +21,8 @@ import { loadChatRequest } from './loadChatRequest';
 const TODAY = '2026-04-08';
 
 async function loadInput(services: TestServices, question: string, options = {} as any) {
-  const { hasNotes = false, units = TEST_FORMATTER.units } = options;
-  const log = await loadFullLog(services, { today: TODAY, units });
+  const { hasNotes = false, isCycleIncluded = true, units = TEST_FORMATTER.units } = options;
+  const log = await loadFullLog(services, { today: TODAY, units, isCycleIncluded });
   return (await loadChatRequest(services, log, { question, hasNotes })).request.input;
 }
 
@@ -120,6 +120,13 @@ test.each([
   await storeEntries(services, [buildEntry('meal', '2020-04-08 12:00', { name: 'Radish' })]);
   const { metrics } = await loadInput(services, question);
   expect(metrics.some(({ id }) => id === 'food.radish')).toBe(isExpected);
+});
+
+test('leaves out cycle data that was read while tracking was briefly on', async () => {
+  const services = await createTestServices({ settings: { cycleEnabled: true } });
+  await storeEntries(services, [buildEntry('cycle', '2026-04-01 08:00', { symptoms: ['cramps'] })]);
+  const input = await loadInput(services, 'How am I?', { isCycleIncluded: false });
+  expect([input.metrics, input.dailyRows]).toEqual([[], []]);
 });
 
 test('resends the last 10 messages', async () => {

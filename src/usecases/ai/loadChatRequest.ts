@@ -26,7 +26,7 @@ export async function loadChatRequest(
   log: FullLog,
   { question, hasNotes }: ChatDraft,
 ): Promise<PreparedChatRequest> {
-  const isCycleIncluded = services.settingsStore.getValue().cycleEnabled;
+  const { isCycleIncluded } = log;
   const namedMonths = findNamedMonths(question, log.today);
   const lastOlderDate = addDays(log.today, -RECENT_DAY_COUNT);
   const namedMonthValues = await Promise.all(

@@ -59,6 +59,7 @@ const config: ExpoConfig = {
     './plugins/withDebugLogsRemoved',
     './plugins/withUnusedPermissionsBlocked',
     './plugins/withTelemetryDisabled',
+    './plugins/withLoopbackCleartext',
     './plugins/withPermissionRationale',
   ],
   extra: {

@@ -36,7 +36,7 @@ test('voice with AI', async ({ page }) => {
   await page.getByTestId('voice.parse').click();
   await page.getByTestId('ai.failure').waitFor();
   await captureState(page, 'voice-failure');
-  await pressDevControls(page, 'dev.ai.mode.normal');
+  await pressDevControls(page, 'dev.ai.mode.answer');
   await page.getByTestId('voice.parse').click();
   await page.getByText('AI draft').waitFor();
   await captureState(page, 'form-meal-draft');

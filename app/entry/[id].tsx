@@ -2,10 +2,23 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { EntryForm } from '../../src/components/forms/EntryForm';
 import { FormFallback } from '../../src/components/forms/FormFallback';
+import { ImportedEntryView } from '../../src/components/health/ImportedEntryView';
+import type { Entry } from '../../src/domain/entries/entry';
+import { isUserEntered } from '../../src/domain/recordSource';
+import { useCurrentEntry } from '../../src/hooks/useCurrentEntry';
 import { useStoredEntryData } from '../../src/hooks/useFormData';
+
+function ImportedEntry({ entry }: { entry: Entry }): ReactNode {
+  return <ImportedEntryView entry={useCurrentEntry(entry)} />;
+}
 
 export default function EntryRoute(): ReactNode {
   const query = useStoredEntryData(useLocalSearchParams<{ id: string }>().id);
-  if (!query.data || query.data.entry?.source === 'import') return <FormFallback query={query} />;
-  return <EntryForm data={query.data} />;
+  const { data } = query;
+  if (!data?.entry) return <FormFallback query={query} />;
+  return isUserEntered(data.entry) ? (
+    <EntryForm data={data} />
+  ) : (
+    <ImportedEntry entry={data.entry} />
+  );
 }

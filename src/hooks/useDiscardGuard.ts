@@ -30,10 +30,11 @@ export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
     },
     cancelDiscard: () => setPendingAction(null),
     leaveScreen: (navigate) => {
+      // The user may have left already, while a write or a request was pending.
+      if (!navigation.isFocused()) return;
       isLeavingRef.current = true;
       setPendingAction(null);
-      // The user may have left already, while a write was pending.
-      if (navigation.isFocused()) navigate();
+      navigate();
     },
   };
 }

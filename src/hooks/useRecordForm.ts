@@ -1,17 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useServices } from '../context/ServicesContext';
 import type { CreateFormSchema } from '../domain/forms/entryForm';
 
 export type RecordForm<Values extends FieldValues, Draft> = UseFormReturn<Values, unknown, Draft>;
 
-/** Returns a form that validates against the current time. Only the first defaultValues count. */
+/** Returns a form that validates against the current time. */
 export function useRecordForm<Values extends FieldValues, Draft>(
   createSchema: CreateFormSchema<Values, Draft>,
-  defaultValues: Values,
+  createValues: () => Values,
 ): RecordForm<Values, Draft> {
   const { clock } = useServices();
+  const [defaultValues] = useState(createValues);
   const form = useForm<Values, unknown, Draft>({
     defaultValues: defaultValues as DefaultValues<Values>,
     resolver: (...args) => zodResolver(createSchema(clock.getNow().instant))(...args),

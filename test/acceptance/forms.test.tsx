@@ -2,9 +2,25 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 import { listVitalSamples } from '../../src/db/queries/vitalSamples';
 import type { Entry } from '../../src/domain/entries/entry';
-import { createTestServices, type TestServices, type TestServicesOptions } from '../helpers/createTestServices';
-import { buildEntry, buildVitalSample, listStoredEntries, storeEntries, storeVitalSamples } from '../helpers/records';
-import { answerPicker, pressByLabel, pressByTestId, renderApp, typeByTestId } from '../helpers/renderApp';
+import {
+  createTestServices,
+  type TestServices,
+  type TestServicesOptions,
+} from '../helpers/createTestServices';
+import {
+  buildEntry,
+  buildVitalSample,
+  listStoredEntries,
+  storeEntries,
+  storeVitalSamples,
+} from '../helpers/records';
+import {
+  answerPicker,
+  pressByLabel,
+  pressByTestId,
+  renderApp,
+  typeByTestId,
+} from '../helpers/renderApp';
 
 const US_UNITS = { weight: 'lb', temperature: '°F', glucose: 'mg/dL', volume: 'fl oz' } as const;
 
@@ -34,7 +50,15 @@ describe('saving', () => {
 
   test('stores only what the user chose', async () => {
     expect(await saveForm()).toMatchObject([
-      { mood: 4, energy: null, stress: null, factors: [], note: null, source: 'manual', localDate: '2026-04-08' },
+      {
+        mood: 4,
+        energy: null,
+        stress: null,
+        factors: [],
+        note: null,
+        source: 'manual',
+        localDate: '2026-04-08',
+      },
     ]);
   });
 
@@ -130,7 +154,9 @@ test('removes an error once another field resolves it', async () => {
 });
 
 test('scrolls to the field with an error', async () => {
-  jest.mocked(View.prototype.measureLayout).mockImplementation((_parent, onSuccess) => onSuccess(0, 500, 0, 0));
+  jest
+    .mocked(View.prototype.measureLayout)
+    .mockImplementation((_parent, onSuccess) => onSuccess(0, 500, 0, 0));
   await openRoute('/entry/new?type=substance');
   await pressByTestId('substance.kind.other');
 
@@ -145,13 +171,21 @@ describe('defaults', () => {
     await openRoute('/entry/new?type=gut&date=2026-04-02');
     await pressByTestId('gut.bristol.4');
 
-    expect(await saveForm()).toMatchObject([{ localDate: '2026-04-02', startAt: '2026-04-02T16:48:00.000Z' }]);
+    expect(await saveForm()).toMatchObject([
+      { localDate: '2026-04-02', startAt: '2026-04-02T16:48:00.000Z' },
+    ]);
   });
 
   test('repeats the usual night without any input', async () => {
-    await openRoute('/entry/new?type=sleep', [buildEntry('sleep', '2026-04-06 23:20', { durationMin: 430 })]);
+    await openRoute('/entry/new?type=sleep', [
+      buildEntry('sleep', '2026-04-06 23:20', { durationMin: 430 }),
+    ]);
 
-    expect((await saveForm())[1]).toMatchObject({ localDate: '2026-04-08', startAt: '2026-04-07T21:20:00.000Z', durationMin: 430 });
+    expect((await saveForm())[1]).toMatchObject({
+      localDate: '2026-04-08',
+      startAt: '2026-04-07T21:20:00.000Z',
+      durationMin: 430,
+    });
   });
 
   test('steps from the last weight', async () => {
@@ -176,11 +210,15 @@ describe('defaults', () => {
     await pressByLabel('Espresso');
     await pressByTestId('substance.amount.increase');
 
-    expect(await saveForm()).toMatchObject([{ kind: 'caffeine', name: 'Espresso', amount: 126, unit: 'mg' }]);
+    expect(await saveForm()).toMatchObject([
+      { kind: 'caffeine', name: 'Espresso', amount: 126, unit: 'mg' },
+    ]);
   });
 
   test('uses the cycle event of the link', async () => {
-    await openRoute('/entry/new?type=cycle&kind=periodEnd', [], { settings: { cycleEnabled: true } });
+    await openRoute('/entry/new?type=cycle&kind=periodEnd', [], {
+      settings: { cycleEnabled: true },
+    });
 
     expect(await saveForm()).toMatchObject([{ kind: 'periodEnd', flow: null }]);
   });
@@ -190,7 +228,12 @@ describe('editing', () => {
   const editedAt = '2026-04-08T16:48:00.000Z';
 
   test.each([
-    buildEntry('meal', '2026-04-01 08:00', { items: [{ name: 'Rye', portion: '1', kcal: 1.125 }], triggerTags: ['Seeds'], guidance: 'Fine.', source: 'voice' }),
+    buildEntry('meal', '2026-04-01 08:00', {
+      items: [{ name: 'Rye', portion: '1', kcal: 1.125 }],
+      triggerTags: ['Seeds'],
+      guidance: 'Fine.',
+      source: 'voice',
+    }),
     buildEntry('mood', '2026-04-01 08:00', { stress: 2, factors: ['exams'], source: 'file' }),
     buildEntry('sleep', '2026-04-01 23:07', { quality: 2 }),
     buildEntry('activity', '2026-04-01 08:00', { intensity: 'high', steps: 4000 }),
@@ -199,7 +242,9 @@ describe('editing', () => {
     buildEntry('cycle', '2026-04-01 08:00', { flow: 3, symptoms: ['cramps'] }),
     buildEntry('weight', '2026-04-01 08:00', { valueKg: 64.2345678 }),
   ])('changes nothing in an untouched $type entry, also with US units', async (entry) => {
-    await openRoute(`/entry/${entry.id}`, [entry], { settings: { units: US_UNITS, cycleEnabled: true } });
+    await openRoute(`/entry/${entry.id}`, [entry], {
+      settings: { units: US_UNITS, cycleEnabled: true },
+    });
 
     expect(await saveForm()).toEqual([{ ...entry, updatedAt: editedAt }]);
   });
@@ -224,6 +269,15 @@ describe('editing', () => {
     expect(await listStoredEntries(services)).toEqual([mood]);
   });
 
+  test('shows an imported night without a way to save or delete it', async () => {
+    const night = buildEntry('sleep', '2026-04-06 23:00', { source: 'import' });
+
+    await openRoute(`/entry/${night.id}`, [night]);
+
+    expect(await screen.findByTestId('imported.source')).toBeOnTheScreen();
+    expect(screen.queryByTestId(/^form\./)).toBeNull();
+  });
+
   test('does not show a cycle entry while cycle tracking is off', async () => {
     const period = buildEntry('cycle', '2026-04-07 07:00');
 
@@ -232,11 +286,14 @@ describe('editing', () => {
     expect(await screen.findByTestId('form.notFound')).toBeOnTheScreen();
   });
 
-  test.each(['/entry/unknown', '/entry/new?type=unknown', '/entry/vital?id=unknown'])('says that nothing is at %s', async (url) => {
-    await openRoute(url);
+  test.each(['/entry/unknown', '/entry/new?type=unknown', '/entry/vital?id=unknown'])(
+    'says that nothing is at %s',
+    async (url) => {
+      await openRoute(url);
 
-    expect(await screen.findByText("This entry isn't here")).toBeOnTheScreen();
-  });
+      expect(await screen.findByText("This entry isn't here")).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('water and temperature', () => {
@@ -245,7 +302,9 @@ describe('water and temperature', () => {
 
     await saveForm();
 
-    expect(await listStoredSamples()).toMatchObject([{ metric: 'hydration', value: 250, localDate: '2026-04-07', source: 'manual' }]);
+    expect(await listStoredSamples()).toMatchObject([
+      { metric: 'hydration', value: 250, localDate: '2026-04-07', source: 'manual' },
+    ]);
   });
 
   test('stores a temperature typed in °F as °C', async () => {
@@ -255,7 +314,9 @@ describe('water and temperature', () => {
 
     await saveForm();
 
-    expect(await listStoredSamples()).toMatchObject([{ metric: 'bodyTemp', value: expect.closeTo(37) }]);
+    expect(await listStoredSamples()).toMatchObject([
+      { metric: 'bodyTemp', value: expect.closeTo(37) },
+    ]);
   });
 
   describe('a stored temperature', () => {
@@ -270,7 +331,9 @@ describe('water and temperature', () => {
     test('keeps its value if it is saved untouched in °F', async () => {
       await saveForm();
 
-      expect(await listStoredSamples()).toEqual([{ ...sample, updatedAt: services.clock.getNow().instant }]);
+      expect(await listStoredSamples()).toEqual([
+        { ...sample, updatedAt: services.clock.getNow().instant },
+      ]);
     });
 
     test('is deleted after confirmation', async () => {

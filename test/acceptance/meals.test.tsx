@@ -3,7 +3,13 @@ import { SAMPLE_JPEG_BASE64 } from '../../dev/fakes/FakeCamera';
 import { AI_ON_SETTINGS } from '../helpers/aiSettings';
 import { createTestServices, type TestServices } from '../helpers/createTestServices';
 import { buildEntry, listStoredEntries, storeEntries } from '../helpers/records';
-import { changeAppState, pressByLabel, pressByTestId, renderApp, typeByTestId } from '../helpers/renderApp';
+import {
+  changeAppState,
+  pressByLabel,
+  pressByTestId,
+  renderApp,
+  typeByTestId,
+} from '../helpers/renderApp';
 
 const NEW_MEAL_URL = '/entry/new?type=meal';
 const PIZZA = buildEntry('meal', '2026-04-08 12:30', {
@@ -33,7 +39,12 @@ describe('meal form', () => {
     await typeByTestId('meal.name', 'piz');
     await pressByLabel('Use Pizza again');
 
-    expect(await saveMeal()).toMatchObject({ name: 'Pizza', mealType: 'dinner', items: PIZZA.items, triggerTags: ['dairy'] });
+    expect(await saveMeal()).toMatchObject({
+      name: 'Pizza',
+      mealType: 'dinner',
+      items: PIZZA.items,
+      triggerTags: ['dairy'],
+    });
     expect(screen).toHavePathname('/');
   });
 
@@ -43,7 +54,10 @@ describe('meal form', () => {
     await typeByTestId('meal.item.name', 'Soup');
     await typeByTestId('meal.item.kcal', '120,5');
 
-    expect(await saveMeal()).toMatchObject({ name: '', items: [{ name: 'Soup', portion: '', kcal: 120.5 }] });
+    expect(await saveMeal()).toMatchObject({
+      name: '',
+      items: [{ name: 'Soup', portion: '', kcal: 120.5 }],
+    });
   });
 
   test("shows an item's error beside its field", async () => {
@@ -58,6 +72,32 @@ describe('meal form', () => {
   });
 });
 
+test('acceptance check 11: an edited, then deleted meal leaves Today, History and Trends', async () => {
+  const earlierMeals = ['06', '07'].map((day) => buildEntry('meal', `2026-04-${day} 08:00`));
+  await storeEntries(services, [...earlierMeals, PIZZA]);
+  await renderApp(services, '/trends?metric=trigger.dairy');
+  expect(await screen.findByTestId('trends.average')).toBeOnTheScreen();
+  await pressByTestId('tab.history');
+
+  await pressByLabel(/^Meal, Pizza/);
+  await typeByTestId('meal.name', 'Calzone');
+  await pressByTestId('form.save');
+  await pressByTestId('tab.today');
+  expect(await screen.findByTestId('today.tile.meal')).toHaveTextContent(/Calzone/);
+
+  await pressByTestId('tab.history');
+  await pressByLabel(/^Meal, Calzone/);
+  await pressByTestId('form.delete');
+  await pressByTestId('dialog.confirm');
+
+  expect(await screen.findAllByTestId('entry.row.meal')).toHaveLength(2);
+  expect(screen.queryByText('Calzone')).toBeNull();
+  await pressByTestId('tab.today');
+  expect(await screen.findByTestId('today.tile.meal')).not.toHaveTextContent(/Calzone/);
+  await pressByTestId('tab.trends');
+  expect(await screen.findByText('Not enough data yet.')).toBeOnTheScreen();
+});
+
 describe('voice', () => {
   test('acceptance check 6: parses "two eggs and toast" into two items of a voice meal', async () => {
     await renderApp(services, '/meal/voice');
@@ -67,7 +107,10 @@ describe('voice', () => {
 
     expect(await screen.findAllByTestId('meal.item')).toHaveLength(2);
     expect(screen.getByText('AI draft · check before saving')).toBeOnTheScreen();
-    expect(await saveMeal()).toMatchObject({ source: 'voice', items: [{ name: 'Eggs' }, { name: 'Toast' }] });
+    expect(await saveMeal()).toMatchObject({
+      source: 'voice',
+      items: [{ name: 'Eggs' }, { name: 'Toast' }],
+    });
   });
 
   test('splits the text on the phone while AI is off, for the day that was shown', async () => {
@@ -76,7 +119,12 @@ describe('voice', () => {
 
     await pressByTestId('voice.continue');
 
-    expect(await saveMeal()).toMatchObject({ name: 'Eggs and toast', triggerTags: ['gluten'], source: 'voice', localDate: '2026-04-06' });
+    expect(await saveMeal()).toMatchObject({
+      name: 'Eggs and toast',
+      triggerTags: ['gluten'],
+      source: 'voice',
+      localDate: '2026-04-06',
+    });
     expect(services.aiClient.calls).toEqual([]);
   });
 
@@ -213,7 +261,9 @@ describe('photo', () => {
 
     const meal = (await saveMeal()) as typeof PIZZA;
 
-    expect(await services.fileStore.readBase64('photos', String(meal.photoFileName))).toBe(SAMPLE_JPEG_BASE64);
+    expect(await services.fileStore.readBase64('photos', String(meal.photoFileName))).toBe(
+      SAMPLE_JPEG_BASE64,
+    );
   });
 
   test('sends nothing before Analyse is pressed', async () => {

@@ -20,7 +20,9 @@ describe.each([
 
     await pressByTestId('form.save');
 
-    expect(await listStoredEntries(services)).toMatchObject([{ localDate: dstStartDate, durationMin: 420 }]);
+    expect(await listStoredEntries(services)).toMatchObject([
+      { localDate: dstStartDate, durationMin: 420 },
+    ]);
   });
 
   test(`a period that started at 00:30 gives the same cycle day in ${travelZone}`, async () => {

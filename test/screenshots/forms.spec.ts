@@ -90,6 +90,18 @@ test('meal form', async ({ page }) => {
   await captureState(page, 'form-meal-long-text', page.getByTestId('meal.trigger.addOwn'));
 });
 
+test('loading and unreadable form', async ({ page }) => {
+  await openApp(page, 'empty');
+  await page.getByTestId('today.add.meal').waitFor();
+  await pressDevControls(page, 'dev.sqlFault.stallReads');
+  await pressControls(page, 'today.add.meal');
+  await captureState(page, 'form-loading');
+  await pressControls(page, 'header.back');
+  await pressDevControls(page, 'dev.sqlFault.failReads');
+  await pressControls(page, 'today.add.meal');
+  await captureState(page, 'form-read-error');
+});
+
 test('missing entry', async ({ page }) => {
   await openApp(page, 'empty', '/entry/unknown');
   await expect(page.getByTestId('form.notFound')).toBeVisible();

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { openApp, pressDevControls, test } from '../e2e/preview';
+import { expect, openApp, pressDevControls, test } from '../e2e/preview';
 import { captureState } from './captureState';
 
 test.use({ permissions: ['camera'] });
@@ -52,9 +52,18 @@ test('camera problems', async ({ page }) => {
   }
 });
 
+test('photo without AI', async ({ page }) => {
+  await openMealForm(page, false);
+  await pressDevControls(page, 'dev.camera.mode.sample');
+  await page.getByTestId('meal.photo').click();
+  await page.getByTestId('photo.capture').click();
+  await captureState(page, 'photo-without-ai');
+});
+
 test('photo and guidance', async ({ page }) => {
   await openMealForm(page, true);
   await page.getByTestId('meal.photo').click();
+  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
   await captureState(page, 'photo-viewfinder');
   await page.getByTestId('photo.capture').click();
   await page.getByTestId('photo.image').waitFor();

@@ -6,7 +6,7 @@ import { getDisplayTime, type Entry } from '../../domain/entries/entry';
 import { summarizeEntry } from '../../domain/entries/summarizeEntry';
 import type { RecordSource } from '../../domain/recordSource';
 import { joinSummaryParts } from '../../domain/text/labels';
-import type { IconName } from '../../theme';
+import { useIsLargeText, type IconName } from '../../theme';
 import { AppText, DimensionIcon, Icon, ListRow, Row } from '../ui';
 
 const SOURCE_MARKS: Partial<Record<RecordSource, { icon: IconName; label: string }>> = {
@@ -20,6 +20,7 @@ const SOURCE_MARKS: Partial<Record<RecordSource, { icon: IconName; label: string
 export function EntryRow({ entry }: { entry: Entry }): ReactNode {
   const router = useRouter();
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const { title, detail } = summarizeEntry(entry, formatter);
   const subtitle = joinSummaryParts([detail, entry.note]);
   const time = formatter.formatTime(getDisplayTime(entry));
@@ -30,7 +31,7 @@ export function EntryRow({ entry }: { entry: Entry }): ReactNode {
       title={title}
       subtitle={subtitle}
       spokenLabel={[typeLabel, title, subtitle, time, sourceMark?.label].filter(Boolean).join(', ')}
-      maxLineCount={1}
+      maxLineCount={entry.note || isLargeText ? 2 : 1}
       leading={<DimensionIcon dimension={entry.type} />}
       trailing={
         <Row gap="md">

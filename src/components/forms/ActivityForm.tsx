@@ -27,7 +27,7 @@ const INTENSITY_OPTIONS = ACTIVITY_INTENSITIES.map((value) => ({
 }));
 
 export function ActivityForm({ context }: { context: EntryFormContext<'activity'> }): ReactNode {
-  const form = useRecordForm(createActivityFormSchema, createActivityFormValues(context));
+  const form = useRecordForm(createActivityFormSchema, () => createActivityFormValues(context));
   const { control } = form;
   return (
     <EntryFormScreen form={form} entry={context.entry} header={<TimeHeader title="Activity" />}>

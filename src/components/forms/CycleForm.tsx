@@ -31,7 +31,9 @@ interface CycleFormProps {
 }
 
 export function CycleForm({ context, defaultKind }: CycleFormProps): ReactNode {
-  const form = useRecordForm(createCycleFormSchema, createCycleFormValues(context, defaultKind));
+  const form = useRecordForm(createCycleFormSchema, () =>
+    createCycleFormValues(context, defaultKind),
+  );
   const { control } = form;
   return (
     <EntryFormScreen form={form} entry={context.entry} header={<TimeHeader title="Cycle" />}>
@@ -60,7 +62,7 @@ export function CycleForm({ context, defaultKind }: CycleFormProps): ReactNode {
               options={FLOW_OPTIONS}
               onClear={() => field.onChange(null)}
               color="cycle"
-              minTileWidth={70}
+              minTileWidth={60}
               renderPicture={(flow, color) => <FlowDrawing flow={flow} color={color} />}
               testID="cycle.flow"
             />

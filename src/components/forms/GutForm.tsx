@@ -53,7 +53,7 @@ function BristolPicker({ value, onChange, error }: FieldProps<number | null>): R
 }
 
 export function GutForm({ context }: { context: EntryFormContext<'gut'> }): ReactNode {
-  const form = useRecordForm(createGutFormSchema, createGutFormValues(context));
+  const form = useRecordForm(createGutFormSchema, () => createGutFormValues(context));
   return (
     <EntryFormScreen form={form} entry={context.entry} header={<TimeHeader title="Gut" />}>
       <FormField control={form.control} name="details.bristol">

@@ -12,7 +12,7 @@ import { FormField } from './FormField';
 import { TimeHeader } from './TimeHeader';
 
 export function MoodForm({ context }: { context: EntryFormContext<'mood'> }): ReactNode {
-  const form = useRecordForm(createMoodFormSchema, createMoodFormValues(context));
+  const form = useRecordForm(createMoodFormSchema, () => createMoodFormValues(context));
   const { control } = form;
   return (
     <EntryFormScreen form={form} entry={context.entry} header={<TimeHeader title="Mood" />}>

@@ -22,7 +22,7 @@ export function SleepForm({ context }: { context: EntryFormContext<'sleep'> }): 
   const { entry, formatter, getOffsetMinutes } = context;
   const { dateTimePicker } = useServices();
   const today = useToday();
-  const form = useRecordForm(createSleepFormSchema, createSleepFormValues(context));
+  const form = useRecordForm(createSleepFormSchema, () => createSleepFormValues(context));
   const { control } = form;
   const [start, end] = useWatch({ control, name: ['start', 'end'] });
   const schedule = getSleepSchedule({ start, end });

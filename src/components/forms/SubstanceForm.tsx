@@ -3,9 +3,11 @@ import { useWatch } from 'react-hook-form';
 import { SUBSTANCE_KINDS, type SubstanceKind } from '../../domain/entries/substances';
 import type { EntryFormContext } from '../../domain/forms/entryForm';
 import {
+  changeDoseUnit,
   createDoseInput,
   createSubstanceFormSchema,
   createSubstanceFormValues,
+  type DoseInput,
 } from '../../domain/forms/substanceForm';
 import { getDefaultDose, listDosePresets, type Dose } from '../../domain/forms/substancePresets';
 import { capitalizeLabel, normalizeLabel } from '../../domain/text/labels';
@@ -29,12 +31,29 @@ const KIND_ICONS: Record<SubstanceKind, IconName> = {
 
 export function SubstanceForm({ context }: { context: EntryFormContext<'substance'> }): ReactNode {
   const { entry, recentEntries, formatter } = context;
-  const form = useRecordForm(createSubstanceFormSchema, createSubstanceFormValues(context));
+  const form = useRecordForm(createSubstanceFormSchema, () => createSubstanceFormValues(context));
   const { control } = form;
   const details = useWatch({ control, name: 'details' });
   const presets = listDosePresets(details.kind, recentEntries);
-  const applyDose = (dose: Dose): void =>
-    form.setValue('details', createDoseInput(dose, formatter), { shouldDirty: true });
+  const setDetails = (newDetails: DoseInput): void =>
+    form.setValue('details', newDetails, { shouldDirty: true });
+  const applyDose = (dose: Dose): void => setDetails(createDoseInput(dose, formatter));
+
+  const isNameRequired = details.kind === 'other';
+  const nameField = (
+    <FormField control={control} name="details.name">
+      {({ value, onChange, error }) => (
+        <TextField
+          label={isNameRequired ? 'Name' : 'Name (optional)'}
+          placeholder={isNameRequired ? 'A medication or supplement' : undefined}
+          value={value}
+          onChangeText={onChange}
+          error={error}
+          testID="substance.name"
+        />
+      )}
+    </FormField>
+  );
 
   return (
     <EntryFormScreen form={form} entry={entry} header={<TimeHeader title="Substance" />}>
@@ -45,6 +64,7 @@ export function SubstanceForm({ context }: { context: EntryFormContext<'substanc
           value={details.kind}
           onChange={(kind) => applyDose(getDefaultDose(kind, recentEntries))}
           color="substance"
+          minTileWidth={68}
           renderPicture={(kind, color) => <Icon name={KIND_ICONS[kind]} color={color} />}
           testID="substance.kind"
         />
@@ -64,27 +84,17 @@ export function SubstanceForm({ context }: { context: EntryFormContext<'substanc
           ))}
         </ChipRow>
       )}
+      {isNameRequired && nameField}
       <FormField control={control} name="details.amount">
         {(field) => (
           <DoseField
             {...field}
             dose={details}
-            onUnitChange={(unit) => form.setValue('details.unit', unit, { shouldDirty: true })}
+            onUnitChange={(unit) => setDetails(changeDoseUnit(details, unit, formatter))}
           />
         )}
       </FormField>
-      <FormField control={control} name="details.name">
-        {({ value, onChange, error }) => (
-          <TextField
-            label={details.kind === 'other' ? 'Name' : 'Name (optional)'}
-            placeholder={details.kind === 'other' ? 'A medication or supplement' : undefined}
-            value={value}
-            onChangeText={onChange}
-            error={error}
-            testID="substance.name"
-          />
-        )}
-      </FormField>
+      {!isNameRequired && nameField}
     </EntryFormScreen>
   );
 }

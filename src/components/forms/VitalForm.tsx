@@ -41,8 +41,7 @@ export function VitalForm({ sample, localDate }: VitalFormProps): ReactNode {
   const { clock } = useServices();
   const formatter = useFormatter();
   const defaultTime = getDefaultTime(localDate, clock.getNow(), clock.getOffsetMinutes);
-  const form = useRecordForm(
-    createVitalFormSchema,
+  const form = useRecordForm(createVitalFormSchema, () =>
     createVitalFormValues(sample, defaultTime, formatter),
   );
   const metric = useWatch({ control: form.control, name: 'metric' });

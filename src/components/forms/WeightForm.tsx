@@ -19,7 +19,7 @@ const UNIT_OPTIONS = unitsSchema.shape.weight.options.map((unit) => ({ value: un
 
 export function WeightForm({ context }: { context: EntryFormContext<'weight'> }): ReactNode {
   const { entry, formatter } = context;
-  const form = useRecordForm(createWeightFormSchema, createWeightFormValues(context));
+  const form = useRecordForm(createWeightFormSchema, () => createWeightFormValues(context));
   const today = useToday();
   const previousWeight = findPreviousWeight(context);
   const hint = previousWeight

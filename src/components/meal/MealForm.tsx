@@ -30,7 +30,7 @@ const MEAL_TYPE_OPTIONS = MEAL_TYPES.map((value) => ({ value, label: capitalizeL
 export function MealForm({ context }: { context: EntryFormContext<'meal'> }): ReactNode {
   const { entry, recentEntries, formatter } = context;
   const router = useRouter();
-  const form = useRecordForm(createMealFormSchema, createMealFormValues(context));
+  const form = useRecordForm(createMealFormSchema, () => createMealFormValues(context));
   const { control } = form;
   const mealType = useWatch({ control, name: 'details.mealType' });
   const [draftLabel, setDraftLabel] = useState<string | null>(null);

@@ -58,7 +58,7 @@ export function MealItemEditor(props: MealItemEditorProps): ReactNode {
         <TextField
           {...bindField('portion')}
           label="Portion"
-          placeholder="1 bowl"
+          placeholder="e.g. 1 bowl"
           style={styles.portion}
         />
         <TextField {...bindField('kcal')} label="kcal" inputMode="decimal" style={styles.kcal} />

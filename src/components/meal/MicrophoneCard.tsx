@@ -10,8 +10,8 @@ import type { Dictation, DictationStatus } from '../../hooks/meal/useDictation';
 import { RADIUS, SPACING, useColors } from '../../theme';
 import { AppText, Card, GradientFill, Icon, Touchable } from '../ui';
 
-const BUTTON_SIZE = 88;
-const HALO_SIZE = 124;
+const BUTTON_SIZE = 96;
+const HALO_SIZE = 132;
 const PULSE_DURATION_MS = 900;
 const PRIVACY_NOTE = 'Your voice is turned into text on this phone.';
 
@@ -21,7 +21,7 @@ function describeStatus(status: DictationStatus, hasText: boolean): [string, str
   if (status === 'noSpeech')
     return ["Didn't catch that", 'Tap the mic and try again, or type below.'];
   if (status === 'failed') return ["Couldn't listen", 'Tap the mic to try again, or type below.'];
-  if (hasText) return ['Anything else?', 'Tap the mic to add more, or edit the text below.'];
+  if (hasText) return ['Anything else?', 'Tap the mic to add more, or edit below.'];
   return ['Tap and say what you ate', PRIVACY_NOTE];
 }
 
@@ -70,7 +70,7 @@ export function MicrophoneCard({ dictation }: { dictation: Dictation }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: SPACING.xs },
+  card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
   buttonFrame: {
     width: HALO_SIZE,
     height: HALO_SIZE,

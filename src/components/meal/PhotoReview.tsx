@@ -2,8 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import type { AiRequest } from '../../domain/ai/aiRequest';
 import { createJpegDataUri, type MealDraft } from '../../domain/meals/mealDraft';
+import { useAiBlocker } from '../../hooks/ai/useAiAccess';
 import { useAiAction } from '../../hooks/ai/useAiAction';
-import { RADIUS } from '../../theme';
+import { RADIUS, useColors } from '../../theme';
 import { AiActionPanel } from '../ai/AiActionPanel';
 import { Banner, Button, Row } from '../ui';
 
@@ -15,7 +16,9 @@ interface PhotoReviewProps {
 
 /** A captured photo, to be analysed, kept without AI or taken again. */
 export function PhotoReview({ jpegBase64, onRetake, onDraft }: PhotoReviewProps): ReactNode {
+  const colors = useColors();
   const action = useAiAction();
+  const isAiAvailable = useAiBlocker() === null;
   const [hasNoFood, setHasNoFood] = useState(false);
 
   const analysePhoto = async (request: AiRequest<'analysePhoto'>): Promise<void> => {
@@ -35,8 +38,10 @@ export function PhotoReview({ jpegBase64, onRetake, onDraft }: PhotoReviewProps)
       <Image
         source={{ uri: createJpegDataUri(jpegBase64) }}
         accessibilityLabel="Your photo"
+        // Uncropped, because all of it is sent.
+        resizeMode="contain"
         testID="photo.image"
-        style={styles.image}
+        style={[styles.image, { backgroundColor: colors.surface }]}
       />
       <Row isWrapping>
         <Button
@@ -47,7 +52,7 @@ export function PhotoReview({ jpegBase64, onRetake, onDraft }: PhotoReviewProps)
           testID="photo.retake"
         />
         <Button
-          variant="secondary"
+          variant={isAiAvailable ? 'secondary' : 'primary'}
           label="Keep without AI"
           isDisabled={action.isRunning}
           onPress={keepWithoutAi}

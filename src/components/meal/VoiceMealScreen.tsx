@@ -69,7 +69,7 @@ export function VoiceMealScreen(): ReactNode {
       <DictationPanel dictation={dictation} />
       <TextField
         label="What you ate"
-        placeholder="Two eggs, toast and a glass of juice"
+        placeholder="e.g. two eggs, toast and juice"
         multiline
         value={dictation.text}
         onChangeText={dictation.editText}

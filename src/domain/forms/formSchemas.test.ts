@@ -9,7 +9,11 @@ import { createGutFormSchema, createGutFormValues } from './gutForm';
 import { createMealFormSchema, createMealFormValues } from './mealForm';
 import { createMoodFormSchema, createMoodFormValues } from './moodForm';
 import { createSleepFormSchema, createSleepFormValues } from './sleepForm';
-import { createSubstanceFormSchema, createSubstanceFormValues } from './substanceForm';
+import {
+  changeDoseUnit,
+  createSubstanceFormSchema,
+  createSubstanceFormValues,
+} from './substanceForm';
 import { createPastTimeSchema } from './timeInput';
 import { createVitalFormSchema, createVitalFormValues } from './vitalForm';
 import { createWeightFormSchema, createWeightFormValues } from './weightForm';
@@ -108,6 +112,19 @@ test.each([
   const values = withDetails(createSubstanceFormValues(createFormContext()), { amount, unit });
 
   expect(createSubstanceFormSchema(NOW).safeParse(values).success).toBe(expected);
+});
+
+test.each([
+  ['1', 'cup', 'mg', '95'],
+  ['190', 'mg', 'cup', '2'],
+  ['150', 'cup', 'mg', '150'],
+] as const)('switching %s %s of caffeine to %s gives %s', (amount, unit, newUnit, expected) => {
+  const input = { ...createSubstanceFormValues(createFormContext()).details, amount, unit };
+
+  expect(changeDoseUnit(input, newUnit, TEST_FORMATTER)).toMatchObject({
+    amount: expected,
+    unit: newUnit,
+  });
 });
 
 test('requires the name of another substance', () => {

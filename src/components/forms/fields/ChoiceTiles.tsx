@@ -79,7 +79,11 @@ export function ChoiceTiles<Value extends string | number>(
           >
             <View style={[styles.tile, { backgroundColor, borderColor }]}>
               {renderPicture?.(option.value, isSelected ? color : 'textMuted')}
-              <AppText variant="bodyStrong" color={isSelected ? color : 'text'} isCentered>
+              <AppText
+                variant={renderPicture ? 'captionStrong' : 'bodyStrong'}
+                color={isSelected ? color : 'text'}
+                isCentered
+              >
                 {option.label}
               </AppText>
             </View>

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MOOD_LABELS } from '../../../domain/entries/entryLabels';
-import { RADIUS, SPACING } from '../../../theme';
+import { RADIUS, SPACING, TYPOGRAPHY } from '../../../theme';
 import { AppText, Card, FieldError, MoodFace, Touchable } from '../../ui';
 import type { FieldProps } from '../FormField';
 import { listScaleOptions } from './ChoiceTiles';
@@ -11,11 +11,11 @@ const MAX_FACE_SIZE = 68;
 const UNSELECTED_FACE_SCALE = 0.82;
 
 export function MoodPicker({ value, onChange, error }: FieldProps<number | null>): ReactNode {
-  const [width, setWidth] = useState(0);
-  const faceSize = Math.min(MAX_FACE_SIZE, Math.floor(width / MOOD_OPTIONS.length) || Infinity);
+  const [width, setWidth] = useState(Infinity);
+  const faceSize = Math.min(MAX_FACE_SIZE, Math.floor(width / MOOD_OPTIONS.length));
   return (
     <Card style={styles.card}>
-      <AppText variant="title" color={value === null ? 'textMuted' : 'text'} isCentered>
+      <AppText variant={value === null ? 'value' : 'title'} isCentered style={styles.title}>
         {value === null ? 'How do you feel?' : MOOD_LABELS[value]}
       </AppText>
       <View
@@ -49,6 +49,7 @@ export function MoodPicker({ value, onChange, error }: FieldProps<number | null>
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 20 },
+  title: { lineHeight: TYPOGRAPHY.title.lineHeight },
   faces: { flexDirection: 'row', marginHorizontal: -SPACING.xs },
   face: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
 });

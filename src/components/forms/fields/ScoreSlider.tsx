@@ -68,6 +68,8 @@ export function ScoreSlider(props: ScoreSliderProps): ReactNode {
         <View style={styles.track}>
           <Slider
             accessibilityLabel={`${label}, ${valueText}`}
+            aria-valuemin={MIN_SCORE}
+            aria-valuemax={MAX_SCORE}
             aria-valuenow={value ?? MIN_SCORE}
             minimumValue={MIN_SCORE}
             maximumValue={MAX_SCORE}
@@ -90,14 +92,19 @@ export function ScoreSlider(props: ScoreSliderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: MIN_TOUCH_TARGET, marginTop: -SPACING.md, gap: 0 },
+  heading: {
+    minHeight: MIN_TOUCH_TARGET,
+    marginTop: -SPACING.md,
+    marginBottom: -SPACING.xs,
+    gap: 0,
+  },
   labels: { flex: 1 },
   clearButton: { marginRight: -SPACING.md, marginLeft: -SPACING.xs },
   steps: { flexDirection: 'row', marginHorizontal: -SPACING.lg },
   step: {
     flex: 1,
     alignItems: 'center',
-    minHeight: MIN_TOUCH_TARGET,
+    minHeight: 54,
     paddingTop: 30,
     borderRadius: RADIUS.input,
   },
@@ -109,5 +116,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  slider: { width: '87%', height: 26 },
+  slider: { width: '87%', height: 24 },
 });

@@ -1,16 +1,21 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { LocalDate } from '../domain/dates/localDate';
 import type { DaySummary } from '../domain/today/daySummary';
-import { loadDaySummary } from '../usecases/loadDaySummary';
+import { loadDayDetail, loadDaySummary } from '../usecases/loadDaySummary';
 import { useLogQuery } from './useLogQuery';
 import { useSetting } from './useSettings';
 import { useToday } from './useToday';
 
-export function useDaySummary(date: LocalDate): UseQueryResult<DaySummary> {
+const DAY_LOADERS = { summary: loadDaySummary, detail: loadDayDetail };
+
+export function useDaySummary(
+  date: LocalDate,
+  depth: keyof typeof DAY_LOADERS = 'summary',
+): UseQueryResult<DaySummary> {
   const isCycleEnabled = useSetting('cycleEnabled');
   return useLogQuery<DaySummary>(
-    ['daySummary', date, useToday(), isCycleEnabled],
-    (services) => loadDaySummary(services, date),
+    ['day', depth, date, useToday(), isCycleEnabled],
+    (services) => DAY_LOADERS[depth](services, date),
     // The previous day stays while the next one loads, unless it has cycle data that must go.
     {
       placeholderData: (previous) =>

@@ -23,6 +23,20 @@ test('Today with an empty log', async ({ page }) => {
   await captureState(page, 'today-first-mood');
 });
 
+test('Today with long text', async ({ page }) => {
+  await openApp(page, 'empty', '/entry/new?type=meal');
+  await page
+    .getByTestId('meal.name')
+    .fill('Slow-roasted aubergine with pomegranate, tahini, toasted pine nuts and flatbread');
+  await page.getByTestId('form.save').click();
+  await page.getByTestId('toast').waitFor();
+  await openApp(page, 'empty');
+  await captureState(page, 'today-long-text', page.getByTestId('today.tile.meal'));
+  await page.getByTestId('today.quickLog').click();
+  await page.getByTestId('quickLog.suggestion').hover();
+  await captureState(page, 'quick-log-long-text');
+});
+
 test('Today while loading and after a failed read', async ({ page }) => {
   await openApp(page, 'empty', '/settings');
   await pressDevControls(page, 'dev.sqlFault.stallReads');
@@ -36,14 +50,14 @@ test('Today while loading and after a failed read', async ({ page }) => {
 test('Quick log', async ({ page }) => {
   await openApp(page, 'demo');
   await page.getByTestId('today.quickLog').click();
-  await page.getByTestId('quickLog.suggestion').first().waitFor();
+  await page.getByTestId('quickLog.suggestion').first().hover();
   await captureState(page, 'quick-log-filled');
 });
 
 test('Quick log for a new user on a past day', async ({ page }) => {
   await openApp(page, 'empty', '/?date=2026-04-07');
   await page.getByTestId('today.quickLog').click();
-  await page.getByTestId('quickLog.empty').waitFor();
+  await page.getByTestId('quickLog.empty').hover();
   await captureState(page, 'quick-log-empty');
 });
 

@@ -9,6 +9,7 @@ import { Button, QueryContent, Screen, StackHeader } from '../ui';
 import { DayStepper } from './DayStepper';
 import { DetailHero } from './DetailHero';
 import { EntrySection } from './EntrySection';
+import { LatestMealGuidance } from './LatestMealGuidance';
 import { SleepSections } from './SleepSections';
 import { TrendSection } from './TrendSection';
 
@@ -20,7 +21,7 @@ interface DayDetailScreenProps {
 
 export function DayDetailScreen({ type, date, onSelectDate }: DayDetailScreenProps): ReactNode {
   const router = useRouter();
-  const query = useDaySummary(date);
+  const query = useDaySummary(date, 'detail');
   const { singular, plural } = DIMENSION_LABELS[type];
   const addButton = (
     <Button
@@ -42,6 +43,7 @@ export function DayDetailScreen({ type, date, onSelectDate }: DayDetailScreenPro
             ) : (
               <EntrySection title="Entries" entries={filterEntriesByType(day.entries, type)} />
             )}
+            {type === 'meal' && <LatestMealGuidance day={day} />}
             <TrendSection type={type} day={day} />
           </>
         )}

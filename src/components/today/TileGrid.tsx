@@ -19,6 +19,7 @@ export function TileGrid({ day, width }: { day: DaySummary; width: number }): Re
       {shownTiles.map((dimension) => (
         <View
           key={dimension}
+          testID={`today.cell.${dimension}`}
           style={[styles.cell, (isLargeText || dimension === 'vitals') && styles.fullCell]}
         >
           {dimension === 'vitals' ? (

@@ -19,7 +19,7 @@ export interface DaySummary {
   /** In chronological order. Sleep follows its night, so a fragment may be dated a day earlier. */
   entries: Entry[];
   sleep: DailySleep | null;
-  /** The seven days that end on `date`. */
+  /** The seven days that end on `date`. For Today, the earlier six have sparkline metrics only. */
   recentValues: DailyValues;
   latestVitals: Partial<Record<VitalMetric, number>>;
   /** The latest weigh-in at least a week before `date`. */

@@ -67,7 +67,6 @@ const describeMeals: DescribeTile = ({ entries }, formatter) => {
   return {
     ...getValueText('mealCount', meals.length, formatter),
     detail: `${getMealName(lastMeal)} at ${formatter.formatTime(getStartTime(lastMeal))}`,
-    metricId: 'mealCount',
   };
 };
 

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { listLoggedIndexes } from '../../domain/insights/loggingProgress';
 import type { DailyValues } from '../../domain/metrics/dailyValues';
+import { useAiAccess } from '../../hooks/ai/useAiAccess';
 import { usePatterns } from '../../hooks/usePatterns';
-import { QueryContent, Screen, TabHeader } from '../ui';
+import { AiInsightsSection } from '../insights/AiInsightsSection';
+import { QueryContent, Screen, Section, TabHeader } from '../ui';
 import { LocalInsights } from './LocalInsights';
 import { MedicalFooter } from './MedicalFooter';
 
@@ -15,6 +17,7 @@ function describeAnalyzedDays(dailyValues: DailyValues | undefined): string {
 
 export function InsightsScreen(): ReactNode {
   const query = usePatterns();
+  const isAiOn = useAiAccess().status === 'on';
   const overline = describeAnalyzedDays(query.data?.dailyValues);
   return (
     <Screen
@@ -22,9 +25,15 @@ export function InsightsScreen(): ReactNode {
       header={<TabHeader title="Insights" overline={overline} />}
       testID="insights.screen"
     >
+      {isAiOn && <AiInsightsSection />}
       <QueryContent query={query} skeletonHeights={[220, 220, 130]}>
         {(report) => <LocalInsights report={report} />}
       </QueryContent>
+      {!isAiOn && (
+        <Section title="With AI">
+          <AiInsightsSection />
+        </Section>
+      )}
       <MedicalFooter />
     </Screen>
   );

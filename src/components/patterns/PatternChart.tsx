@@ -9,14 +9,13 @@ import { describeLag } from '../../domain/patterns/metricPhrases';
 import type { Pattern } from '../../domain/patterns/pattern';
 import { buildPatternPlot, type PatternPlot } from '../../domain/patterns/patternPlot';
 import { SPACING, useColors, type ForegroundColor } from '../../theme';
-import { GridLines, ValueLabels } from '../charts/ChartAxes';
+import { AxisLabel, GridLines, ValueLabels } from '../charts/ChartAxes';
 import { AppText, Card } from '../ui';
 
 const PLOT_HEIGHT = 200;
 /** Dots on an edge of the plot are spread past it. */
 const OVERHANG = 20;
 const DOT_RADIUS = 4;
-const X_LABEL_WIDTH = 72;
 
 function PlotMarks(props: { plot: PatternPlot; width: number; color: ForegroundColor }): ReactNode {
   const { plot, width, color } = props;
@@ -61,6 +60,20 @@ function PlotMarks(props: { plot: PatternPlot; width: number; color: ForegroundC
   );
 }
 
+/** Centers each label on its tick, so the row reaches half an interval past each end of the plot. */
+function TickLabels({ labels, plotWidth }: { labels: string[]; plotWidth: number }): ReactNode {
+  const marginHorizontal = -plotWidth / (labels.length - 1) / 2;
+  return (
+    <View style={[styles.xLabels, { marginHorizontal }]}>
+      {labels.map((label, index) => (
+        <View key={index} style={styles.tickLabel}>
+          <AxisLabel text={label} color="textMuted" />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 /** Plots every day of a pattern, with a line at each group's mean. */
 export function PatternChart({ pattern }: { pattern: Pattern }): ReactNode {
   const formatter = useFormatter();
@@ -96,34 +109,26 @@ export function PatternChart({ pattern }: { pattern: Pattern }): ReactNode {
               <PlotMarks plot={plot} width={width} color={getMetric(pattern.outcome).dimension} />
             )}
           </View>
-          <View style={[styles.xLabels, plot.xLabels && styles.tickLabels]}>
-            {plot.xLabels?.map((label) => (
-              <View key={label} style={styles.tickLabel}>
-                <AppText
-                  variant="caption"
-                  color="textMuted"
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1}
-                >
-                  {label}
-                </AppText>
-              </View>
-            )) ??
-              [low, high].map(({ label }) => (
+          {plot.xLabels ? (
+            <>
+              <TickLabels labels={plot.xLabels} plotWidth={width} />
+              <AppText variant="captionStrong" isCentered>
+                {getAxisTitle(pattern.predictor)}
+              </AppText>
+            </>
+          ) : (
+            <View style={styles.xLabels}>
+              {[low, high].map(({ label }) => (
                 <AppText key={label} variant="captionStrong" isCentered style={styles.columnLabel}>
                   {label}
                 </AppText>
               ))}
-          </View>
-          {plot.xLabels && (
-            <AppText variant="captionStrong" isCentered>
-              {getAxisTitle(pattern.predictor)}
-            </AppText>
+            </View>
           )}
         </View>
       </View>
       <AppText variant="caption" color="textMuted" isCentered>
-        Each dot is one of your days. Lines are averages.
+        Each dot is a day. Lines are averages.
       </AppText>
     </Card>
   );
@@ -134,8 +139,7 @@ const styles = StyleSheet.create({
   plotColumn: { flex: 1, gap: SPACING.xs },
   plot: { height: PLOT_HEIGHT, marginBottom: SPACING.md },
   marks: { position: 'absolute', top: -OVERHANG, left: -OVERHANG },
-  xLabels: { flexDirection: 'row', justifyContent: 'space-between' },
-  tickLabels: { marginHorizontal: -X_LABEL_WIDTH / 2 },
-  tickLabel: { width: X_LABEL_WIDTH, flexShrink: 1, alignItems: 'center' },
+  xLabels: { flexDirection: 'row' },
+  tickLabel: { flex: 1, alignItems: 'center' },
   columnLabel: { flex: 1 },
 });

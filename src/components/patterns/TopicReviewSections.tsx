@@ -1,15 +1,40 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DIMENSION_LABELS, DIMENSIONS } from '../../domain/dimensions';
+import { DIMENSION_LABELS, DIMENSIONS, type Dimension } from '../../domain/dimensions';
 import { getMetric, type MetricId } from '../../domain/metrics/metric';
 import { describeShortfall, getProgress } from '../../domain/patterns/coverage';
-import { joinInlineLabels } from '../../domain/patterns/metricPhrases';
+import { getInlineLabel } from '../../domain/patterns/metricPhrases';
 import type { TopicReview } from '../../domain/patterns/reviewLinks';
 import { capitalizeLabel } from '../../domain/text/labels';
-import { Banner, DimensionIcon, ListGroup, ListRow, ProgressBar, Section } from '../ui';
+import { RADIUS, SPACING, useColors } from '../../theme';
+import { AppText, Banner, DimensionIcon, ListGroup, ListRow, ProgressBar, Section } from '../ui';
 import { ExpandableList } from './ExpandableList';
 
 const INITIAL_PENDING_COUNT = 6;
+
+/** The names are neutral in color: a green one would read as an all-clear. */
+function UnlinkedGroup({ dimension, ids }: { dimension: Dimension; ids: MetricId[] }): ReactNode {
+  const backgroundColor = useColors().surfaceRaised;
+  const names = [...new Set(ids.map((id) => capitalizeLabel(getInlineLabel(id))))];
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${DIMENSION_LABELS[dimension].plural}, no link found: ${names.join(', ')}`}
+      testID={`affects.unlinked.${dimension}`}
+      style={styles.group}
+    >
+      <DimensionIcon dimension={dimension} size={28} />
+      <View style={styles.names}>
+        {names.map((name) => (
+          <View key={name} style={[styles.name, { backgroundColor }]}>
+            <AppText variant="caption">{name}</AppText>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
 
 export function UnlinkedSection({ ids }: { ids: readonly MetricId[] }): ReactNode {
   if (ids.length === 0) return null;
@@ -21,21 +46,11 @@ export function UnlinkedSection({ ids }: { ids: readonly MetricId[] }): ReactNod
       />
       <ListGroup>
         {DIMENSIONS.map((dimension) => {
-          const dimensionIds = ids.filter((id) => getMetric(id).dimension === dimension);
-          if (dimensionIds.length === 0) return null;
-          const factorNote = dimension === 'mood' ? ' and its factors' : '';
+          const groupIds = ids.filter((id) => getMetric(id).dimension === dimension);
           return (
-            <ListRow
-              key={dimension}
-              title={DIMENSION_LABELS[dimension].plural + factorNote}
-              subtitle={capitalizeLabel(joinInlineLabels(dimensionIds))}
-              leading={
-                <View style={styles.topAligned}>
-                  <DimensionIcon dimension={dimension} />
-                </View>
-              }
-              testID={`affects.unlinked.${dimension}`}
-            />
+            groupIds.length > 0 && (
+              <UnlinkedGroup key={dimension} dimension={dimension} ids={groupIds} />
+            )
           );
         })}
       </ListGroup>
@@ -83,6 +98,13 @@ export function PendingSection({ pending }: Pick<TopicReview, 'pending'>): React
 }
 
 const styles = StyleSheet.create({
-  topAligned: { alignSelf: 'flex-start' },
+  group: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 14,
+  },
+  names: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  name: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: 5, borderRadius: RADIUS.input },
   progress: { width: 48 },
 });

@@ -11,17 +11,26 @@ interface ExplanationStep {
   text: string;
 }
 
-const GRADE_STEPS: Record<Pattern['evidenceGrade'], ExplanationStep> = {
-  strong: {
-    kind: 'grade',
-    title: 'Unlikely to be chance',
-    text: 'The link is clear even though Tessera checks many pairs, and some always match by luck.',
-  },
-  preliminary: {
-    kind: 'grade',
-    title: 'Too early to be sure',
-    text: 'This link is common in other people, but it could still be luck in your log. It will firm up or disappear as you log more days.',
-  },
+const GRADE_STEPS: Record<Pattern['evidenceGrade'], ExplanationStep[]> = {
+  strong: [
+    {
+      kind: 'adjustment',
+      title: 'Not just weekends or a slow drift',
+      text: 'Each day was compared with similar days in the weeks around it, and the link was still there.',
+    },
+    {
+      kind: 'grade',
+      title: 'Unlikely to be chance',
+      text: 'Tessera checks many pairs, and some always match by luck. This one is clear enough to make that unlikely, though not impossible.',
+    },
+  ],
+  preliminary: [
+    {
+      kind: 'grade',
+      title: 'Too early to be sure',
+      text: 'This link is common in other people, but in your log it could still be luck or a passing trend. It will firm up or disappear as you log more days.',
+    },
+  ],
 };
 
 /** Says in plain words how a pattern was found, and what it does not show. */
@@ -41,12 +50,7 @@ export function explainPattern(pattern: Pattern, formatter: Formatter): Explanat
       title: `${days.length} days compared`,
       text: `From ${range}, Tessera paired ${predictorName} with ${outcomeName} ${describeLag(pattern)}.${order}`,
     },
-    {
-      kind: 'adjustment',
-      title: 'Not just weekends or a slow drift',
-      text: 'Each day was compared with similar days in the weeks around it, and the link was still there.',
-    },
-    GRADE_STEPS[evidenceGrade],
+    ...GRADE_STEPS[evidenceGrade],
     {
       kind: 'caveat',
       title: 'A link is not proof of a cause',

@@ -2,8 +2,11 @@ import { getMetric, type FixedMetricId, type MetricId } from '../metrics/metric'
 import { getMetricGroup } from './metricGroups';
 import type { MetricPair } from './pattern';
 
-/** These tags are adjectives. */
+/** For the labels that do not work as a noun in a sentence. */
 const INLINE_LABELS: Partial<Record<MetricId, string>> = {
+  mealCount: 'number of meals',
+  lastMealTime: 'last meal time',
+  lastCaffeineTime: 'last caffeine time',
   'trigger.fried': 'fried food',
   'trigger.spicy': 'spicy food',
   'trigger.high-fodmap': 'high-FODMAP food',

@@ -15,12 +15,11 @@ export interface PatternPlot {
   yLabels: string[];
 }
 
-/** Fewer than a vertical axis has, since these labels lie side by side. */
-const X_INTERVAL_COUNT = 3;
+/** Clock times are wide labels, so fewer of them fit side by side. */
+const TIME_INTERVAL_COUNT = 3;
 const COLUMN_WIDTH = 0.36;
 /** With few distinct values, many days would hide behind one dot unless they are spread out. */
-const MAX_STEPPED_VALUE_COUNT = 12;
-const SPREAD = { x: 0.1, y: 0.09 };
+const MAX_SPREAD = 0.1;
 /** Multiples of these numbers fill a square evenly, without a random generator (R2 sequence). */
 const SPREAD_STRIDES = { x: 0.754877666, y: 0.569840291 };
 
@@ -32,8 +31,11 @@ function getFraction(value: number, { min, max }: ValueAxis): number {
   return (value - min) / (max - min);
 }
 
-function getSpread(values: number[], axisName: 'x' | 'y'): number {
-  return new Set(values).size <= MAX_STEPPED_VALUE_COUNT ? SPREAD[axisName] : 0;
+/** Returns a spread that keeps the dots of two different values apart. */
+function getSpread(values: number[], axis: ValueAxis): number {
+  const steps = [...new Set(values)].sort((a, b) => a - b);
+  const gaps = steps.slice(1).map((value, index) => value - (steps[index] ?? value));
+  return Math.min(MAX_SPREAD, (0.5 * Math.min(...gaps)) / (axis.max - axis.min));
 }
 
 /** Lays out every day of a pattern as a dot: in two columns for a yes or no, else as a scatter. */
@@ -45,11 +47,14 @@ export function buildPatternPlot(pattern: Pattern, formatter: Formatter): Patter
   };
   const xValues = days.map((day) => day.predictorValue);
   const yValues = days.map((day) => day.outcomeValue);
-  const xAxis = buildAxis(predictor, xValues, X_INTERVAL_COUNT);
+  const { kind } = getMetric(predictor).scale;
+  const xIntervalCount =
+    kind === 'timeOfDay' ? TIME_INTERVAL_COUNT : getIntervalCount([getMetric(predictor)]);
+  const xAxis = buildAxis(predictor, xValues, xIntervalCount);
   const yAxis = buildAxis(outcome, yValues, getIntervalCount([getMetric(outcome)]));
-  const hasColumns = getMetric(predictor).scale.kind === 'presence';
-  const xSpread = hasColumns ? COLUMN_WIDTH : getSpread(xValues, 'x');
-  const ySpread = getSpread(yValues, 'y');
+  const hasColumns = kind === 'presence';
+  const xSpread = hasColumns ? COLUMN_WIDTH : getSpread(xValues, xAxis);
+  const ySpread = getSpread(yValues, yAxis);
   const getX = (value: number): number =>
     hasColumns ? 0.25 + value / 2 : getFraction(value, xAxis);
 

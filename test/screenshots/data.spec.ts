@@ -14,7 +14,7 @@ test('export', async ({ page }) => {
   await captureState(page, 'data-export');
   await pressDevControls(page, 'dev.storageFull');
   await page.getByTestId('export.backup').click();
-  await captureState(page, 'data-export-error');
+  await captureState(page, 'data-export-error', page.getByTestId('dialog.retry'));
   await page.getByTestId('dialog.dismiss').click();
   await pressDevControls(page, 'dev.storageFull', 'dev.sqlFault.stallReads');
   await page.getByTestId('export.backup').click();
@@ -67,5 +67,5 @@ test('delete all data', async ({ page }) => {
   await page.getByTestId('delete.input').fill('DELETE');
   await captureState(page, 'data-delete-confirmed', page.getByTestId('delete.input'));
   await page.getByTestId('delete.confirm').click();
-  await captureState(page, 'data-delete-error', page.getByTestId('dialog'));
+  await captureState(page, 'data-delete-error', page.getByTestId('dialog.retry'));
 });

@@ -25,11 +25,11 @@ export function BackupPreviewStep(props: BackupPreviewStepProps): ReactNode {
         fileName={fileName}
         range={preview.range}
         counts={{
-          entry: recordCounts.entries,
-          'vital reading': recordCounts.vitalSamples,
-          photo: recordCounts.photos,
-          insight: recordCounts.insights,
-          'chat message': recordCounts.chatMessages,
+          Entries: recordCounts.entries,
+          Vitals: recordCounts.vitalSamples,
+          Photos: recordCounts.photos,
+          Insights: recordCounts.insights,
+          Messages: recordCounts.chatMessages,
         }}
       />
       <Section title="What happens">

@@ -59,9 +59,10 @@ export function CsvPreviewStep(props: CsvPreviewStepProps): ReactNode {
         fileName={fileName}
         range={preview.range}
         counts={{
-          'new entry': entries.length + labeledMoods.length,
-          'new temperature': vitalSamples.length,
-          'earlier import': preview.storedRecordCount,
+          'New entries': entries.length + labeledMoods.length,
+          Temperatures: vitalSamples.length,
+          'Imported before': preview.storedRecordCount,
+          Skipped: skippedRows.length,
         }}
       />
       {hasNewRecords ? (

@@ -1,11 +1,14 @@
 import { useState, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { useFormatter } from '../../context/FormatterContext';
 import { formatCount } from '../../domain/format/formatCount';
 import { capitalizeLabel } from '../../domain/text/labels';
+import { describeDataError } from '../../hooks/data/describeDataError';
 import { useDeleteAllData } from '../../hooks/data/useDeleteAllData';
 import { useExport } from '../../hooks/data/useExport';
 import { useStorageSummary } from '../../hooks/data/useStorageSummary';
 import { useSetting } from '../../hooks/useSettings';
+import { useColors } from '../../theme';
 import {
   AppText,
   Button,
@@ -15,6 +18,7 @@ import {
   IconTile,
   ListGroup,
   ListRow,
+  Row,
   Screen,
   StackHeader,
   TextField,
@@ -22,8 +26,11 @@ import {
 import { ExportDialogs } from './ExportDialogs';
 
 const CONFIRMATION_WORD = 'DELETE';
+const UNFINISHED_MESSAGE =
+  "Some data couldn't be erased yet. Try again, or close Tessera: it finishes the next time you open it.";
 
 export function DeleteScreen(): ReactNode {
+  const colors = useColors();
   const formatter = useFormatter();
   const { entryCount, description } = useStorageSummary();
   const exportTask = useExport();
@@ -42,7 +49,6 @@ export function DeleteScreen(): ReactNode {
           label="Delete everything"
           icon="trash-outline"
           isDisabled={typedText.trim() !== CONFIRMATION_WORD}
-          isLoading={deletion.isPending}
           onPress={() => deletion.mutate()}
           testID="delete.confirm"
         />
@@ -65,7 +71,6 @@ export function DeleteScreen(): ReactNode {
           title="Export a backup first"
           subtitle={capitalizeLabel(description)}
           trailing={<Icon name="share-outline" color="accent" />}
-          isDisabled={deletion.isPending}
           onPress={() => exportTask.start('backup')}
           testID="delete.export"
         />
@@ -81,18 +86,30 @@ export function DeleteScreen(): ReactNode {
         onChangeText={setTypedText}
         autoCapitalize="characters"
         autoCorrect={false}
-        error={deletion.isError && !isDeletionPending ? "Couldn't start. Try again." : null}
         testID="delete.input"
       />
       <ExportDialogs task={exportTask} />
-      {/* The next launch would erase anything logged now, so the only way on is to finish. */}
-      <Dialog
-        isVisible={deletion.isError && isDeletionPending}
-        title="Deletion isn't finished"
-        message="Some data couldn't be erased yet. Try again, or close Tessera: it finishes the next time you open it."
-        dismissLabel="Try again"
-        onDismiss={() => deletion.mutate()}
-      />
+      <Dialog isVisible={deletion.isPending} title="Deleting your data">
+        <Row gap="md">
+          <ActivityIndicator color={colors.accent} aria-hidden />
+          <AppText color="textMuted">This can take a moment.</AppText>
+        </Row>
+      </Dialog>
+      {deletion.error && (
+        <Dialog
+          isVisible
+          title={isDeletionPending ? "Deletion isn't finished" : "Couldn't delete"}
+          message={describeDataError(
+            deletion.error,
+            isDeletionPending ? UNFINISHED_MESSAGE : 'Your log is unchanged. Try again.',
+          )}
+          actions={[
+            { label: 'Try again', onPress: () => deletion.mutate(), testID: 'dialog.retry' },
+          ]}
+          // The next launch would erase anything logged now, so the dialog cannot be left.
+          onDismiss={isDeletionPending ? undefined : deletion.reset}
+        />
+      )}
     </Screen>
   );
 }

@@ -70,7 +70,7 @@ export function ExportScreen(): ReactNode {
         </ListGroup>
         <AppText variant="caption" color="textMuted">
           CSV files use metric units, leave out hidden entries
-          {isCycleEnabled ? '' : ' and anything you have turned off'}, and can&apos;t be restored.
+          {isCycleEnabled ? '' : ' and cycle data'}, and can&apos;t be restored.
         </AppText>
       </Section>
       <ExportDialogs task={exportTask} />

@@ -15,7 +15,7 @@ function describeResult(result: ImportResult, formatter: Formatter): string {
     addedSampleCount > 0 && formatCount(addedSampleCount, 'vital reading', formatter),
   ].filter(Boolean);
   if (parts.length === 0) return 'The file had no entries that were missing from this phone.';
-  return `Added ${parts.join(' and ')} to your log.`;
+  return `Added ${parts.join(' and ')}.`;
 }
 
 interface ImportResultStepProps {

@@ -93,7 +93,7 @@ export function MoodAssignment({ moodLabels, scores, onAssign }: MoodAssignmentP
       )}
       {builtInLabels.length > 0 && !areBuiltInLabelsShown && (
         <Button
-          variant="secondary"
+          variant="text"
           label="Review built-in moods"
           onPress={() => setAreBuiltInLabelsShown(true)}
           testID="import.reviewMoods"

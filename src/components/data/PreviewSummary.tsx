@@ -1,4 +1,3 @@
-import pluralize from 'pluralize';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../context/FormatterContext';
@@ -11,7 +10,7 @@ interface PreviewSummaryProps {
   title: string;
   fileName: string;
   range: DateRange | null;
-  /** Counts by singular noun. A zero is left out. */
+  /** Counts by label. A zero is left out. */
   counts: Record<string, number>;
 }
 
@@ -36,11 +35,11 @@ export function PreviewSummary(props: PreviewSummaryProps): ReactNode {
       </Row>
       {shownCounts.length > 0 && (
         <View style={styles.counts}>
-          {shownCounts.map(([noun, count]) => (
-            <View key={noun} accessible style={styles.count}>
+          {shownCounts.map(([label, count]) => (
+            <View key={label} accessible style={styles.count}>
               <AppText variant="value">{formatNumber(count)}</AppText>
               <AppText variant="caption" color="textMuted">
-                {pluralize(noun, count)}
+                {label}
               </AppText>
             </View>
           ))}
@@ -58,5 +57,5 @@ export function PreviewSummary(props: PreviewSummaryProps): ReactNode {
 const styles = StyleSheet.create({
   title: { flex: 1 },
   counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, rowGap: SPACING.md },
-  count: { minWidth: 96 },
+  count: { minWidth: 72 },
 });

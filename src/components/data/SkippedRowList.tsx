@@ -20,7 +20,7 @@ export function SkippedRowList({ rows }: { rows: readonly SkippedRow[] }): React
       </ListGroup>
       {rows.length > shownCount && (
         <Button
-          variant="secondary"
+          variant="text"
           label="Show more skipped rows"
           onPress={() => setShownCount(shownCount + ROWS_PER_STEP)}
         />

@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { BackupPage } from '../../domain/backup/backupFormat';
 import { mergeEntry } from '../../domain/backup/mergeEntry';
 import type { Entry } from '../../domain/entries/entry';
+import { getFingerprint } from '../../domain/health/importedCopy';
 import { isUserEntered } from '../../domain/recordSource';
 import type { VitalSample } from '../../domain/vitals/vitalSample';
 import type { Transaction } from '../database';
@@ -28,13 +29,6 @@ export async function readMergeBaseline(transaction: Transaction): Promise<Merge
     sql`select (select max(rowid) from ${entries}), (select max(rowid) from ${vitalSamples})`,
   );
   return { entryRowId: row?.[0] ?? 0, sampleRowId: row?.[1] ?? 0 };
-}
-
-/** Health Connect assigns new ids on a new phone, so a record is also known by its content. */
-function getContentKey(entry: Entry): string {
-  const kind = entry.type === 'activity' || entry.type === 'cycle' ? entry.kind : null;
-  const value = entry.type === 'weight' ? entry.valueKg : null;
-  return JSON.stringify([entry.type, entry.dataOrigin, entry.startAt, entry.endAt, kind, value]);
 }
 
 /** Returns the stored Health Connect entries that start when one of backupEntries does. */
@@ -65,12 +59,13 @@ async function mergeEntries(
   const ids = backupEntries.map((entry) => entry.id);
   const sameIdEntries = await selectEntries(transaction, { where: isInList(entries.id, ids) });
   const entriesById = new Map(sameIdEntries.map((entry) => [entry.id, entry]));
+  // Health Connect assigns new ids on a new phone, so its records are also matched by content.
   const candidates = await listSyncedCandidates(transaction, backupEntries, baseline);
-  const entriesByContent = new Map(candidates.map((entry) => [getContentKey(entry), entry]));
+  const entriesByFingerprint = new Map(candidates.map((entry) => [getFingerprint(entry), entry]));
 
   const findCounterpart = (entry: Entry): Entry | undefined =>
     entriesById.get(entry.id) ??
-    (isUserEntered(entry) ? undefined : entriesByContent.get(getContentKey(entry)));
+    (isUserEntered(entry) ? undefined : entriesByFingerprint.get(getFingerprint(entry)));
   await upsertEntries(
     transaction,
     backupEntries.flatMap((entry) => mergeEntry(entry, findCounterpart(entry)) ?? []),

@@ -1,4 +1,5 @@
 import type { Entry } from '../entries/entry';
+import { getAnnotation, inheritAnnotation } from '../health/importedCopy';
 import { isUserEntered } from '../recordSource';
 
 /**
@@ -13,9 +14,5 @@ export function mergeEntry(backupEntry: Entry, storedEntry: Entry | undefined): 
   if (isUserEntered(storedEntry) || !isSyncedSeparately) return null;
 
   // A copy that this phone synced by itself is newer, but never had the user's own marks.
-  const isHidden = storedEntry.isHidden || backupEntry.isHidden;
-  if (storedEntry.type === 'sleep' && backupEntry.type === 'sleep') {
-    return { ...storedEntry, isHidden, quality: storedEntry.quality ?? backupEntry.quality };
-  }
-  return { ...storedEntry, isHidden };
+  return inheritAnnotation(storedEntry, getAnnotation(backupEntry));
 }

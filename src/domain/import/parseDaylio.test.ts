@@ -8,6 +8,7 @@ import { BUILT_IN_MOOD_SCORES, countMoodLabels, findMoodScore } from './moodLabe
 
 const FIXTURE = readFixture('import/daylio.csv').toString();
 const HEADER = 'full_date,time,mood,activities,note';
+const MANY_MOOD_ROWS = Array.from({ length: 201 }, (_, index) => `2026-01-05,10:00,${index}`);
 
 const parseMoods = (text) => parseCsvText(text).labeledMoods;
 const parseRows = (...rows) => parseCsvText([HEADER, ...rows].join('\n'));
@@ -135,6 +136,7 @@ test.each([[['01/02/2026', '03/02/2026']], [['13/01/2026', '01/13/2026']]])(
 test.each([
   ['an unclosed quote', `${HEADER}\n2026-01-05,10:00,good,,"cut of`, /quotation mark in row 2/],
   ['a repeated column', `${HEADER},Mood\n`, /Two columns are named “mood”/],
+  ['too many moods', `${HEADER}\n${MANY_MOOD_ROWS.join('\n')}`, /over 200 different moods/],
   ['no rows', HEADER, /nothing to import/],
   ['other columns', 'day,steps\n2026-01-05,9000', /columns full_date, time and mood/],
   ['a legacy encoding', Buffer.from(FIXTURE, 'latin1'), /isn't UTF-8/],

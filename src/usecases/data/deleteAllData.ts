@@ -3,7 +3,13 @@ import type { Services } from '../services';
 
 type DeletionServices = Pick<
   Services,
-  'database' | 'settingsStore' | 'fileStore' | 'jobRunner' | 'secretStore' | 'reminderScheduler'
+  | 'database'
+  | 'settingsStore'
+  | 'fileStore'
+  | 'jobRunner'
+  | 'syncRunner'
+  | 'secretStore'
+  | 'reminderScheduler'
 >;
 
 /**
@@ -30,6 +36,7 @@ export function deleteAllData(services: DeletionServices): Promise<void> {
     await database.purgeDeletedBytes();
     await secretStore.deleteAiKey();
     await reminderScheduler.replaceReminders([]);
+    services.syncRunner.lastResult.setValue(null);
     await settingsStore.reset();
   });
 }

@@ -3,7 +3,7 @@ import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { formatIsoTime, getMinuteOfDay, type ZonedTime } from '../src/domain/dates/zonedTime';
 import { filterEntriesByType, getStartTime } from '../src/domain/entries/entry';
-import type { CsvImport } from '../src/domain/import/csvImport';
+import { runAllSteps, type CsvImport } from '../src/domain/import/csvImport';
 import {
   BUILT_IN_MOOD_SCORES,
   countMoodLabels,
@@ -57,7 +57,8 @@ function printPreview(fileArgument: string | undefined): void {
   const filePath = resolve(process.env.INIT_CWD ?? '.', fileArgument);
   assertCsvSize(statSync(filePath).size);
   const clock = { now: deviceClock.getNow(), getOffsetMinutes: deviceClock.getOffsetMinutes };
-  console.log(JSON.stringify(buildPreview(parseCsvImport(readFileSync(filePath), clock)), null, 2));
+  const csvImport = runAllSteps(parseCsvImport(readFileSync(filePath), clock));
+  console.log(JSON.stringify(buildPreview(csvImport), null, 2));
 }
 
 try {

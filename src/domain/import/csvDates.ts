@@ -25,7 +25,8 @@ const UNAMBIGUOUS_PATTERNS = [
 ];
 /** The languages of Daylio's built-in moods; its 2018 export has month names only. */
 const MONTH_NAME_LOCALES = [enUS, de, fr, it];
-const TIME_PATTERNS = ['H:mm', 'H:mm:ss', 'h:mma', 'h:mm:ssa'];
+const TIME_PATTERNS_24_HOUR = ['H:mm', 'H:mm:ss'];
+const TIME_PATTERNS_12_HOUR = ['h:mma', 'h:mm:ssa'];
 
 const MIDNIGHT_SUFFIX = /[ T](0?0:00(:00(\.0+)?)?Z?|12:00(:00)?\s?am)$/i;
 /** A slash or a hyphen can follow either the day or the month; a dot always follows the day. */
@@ -105,7 +106,8 @@ export function createDateReader(
 /** Returns minutes after midnight for `21:10`, `9:10 PM` or `9:10 p.m.`. */
 export function parseTimeCell(cell: string): number {
   if (cell === '') throw new InvalidRowError('It has no time.');
-  const time = parseFirstMatch(cell.replace(/\s/g, ''), TIME_PATTERNS);
+  const patterns = /[ap]/i.test(cell) ? TIME_PATTERNS_12_HOUR : TIME_PATTERNS_24_HOUR;
+  const time = parseFirstMatch(cell.replace(/\s/g, ''), patterns);
   if (!time) throw new InvalidRowError(`${quoteCell(cell)} isn't a time like 21:10 or 9:10 pm.`);
   return time.getHours() * 60 + time.getMinutes();
 }

@@ -33,3 +33,12 @@ export interface CsvImport {
 export function countImportRecords({ entries, labeledMoods, vitalSamples }: CsvImport): number {
   return entries.length + labeledMoods.length + vitalSamples.length;
 }
+
+/** A computation that yields its progress, 0 to 1, wherever its caller may pause or abandon it. */
+export type ParseSteps<Result> = Generator<number, Result>;
+
+export function runAllSteps<Result>(steps: ParseSteps<Result>): Result {
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import type { CsvFormat, SkippedRow } from './csvImport';
+import type { CsvFormat, ParseSteps, SkippedRow } from './csvImport';
 import { InvalidFileError } from './InvalidFileError';
 
 export interface CsvRow {
@@ -28,6 +28,7 @@ interface Header {
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LINE_COUNT = 30;
+const ROWS_PER_STEP = 500;
 const MAX_QUOTED_LENGTH = 40;
 const DRIP_COLUMN_PATTERN =
   /^(bleedingvalue|temperaturevalue|notevalue|pain(cramps|headache|note)|mood(happy|sad|note))$/;
@@ -52,8 +53,8 @@ function findHeader(lines: readonly string[]): Header {
     }
   }
   throw new InvalidFileError(
-    "This isn't a Tessera backup, a Daylio export or a drip export. Daylio's CSV has the " +
-      "columns full_date, time and mood; drip's has date and columns such as bleeding.value.",
+    "No Daylio or drip columns were found. Daylio's CSV has the columns full_date, time and mood; " +
+      "drip's has date and columns such as bleeding.value. A Tessera backup is a JSON file.",
   );
 }
 
@@ -89,8 +90,12 @@ export function readCsvTable(fileText: string): CsvTable {
     );
   }
 
-  const getColumnIndex = (columnName: string): number =>
-    columnKeys.indexOf(getColumnKey(columnName));
+  const indexesByName = new Map<string, number>();
+  const getColumnIndex = (columnName: string): number => {
+    const index = indexesByName.get(columnName) ?? columnKeys.indexOf(getColumnKey(columnName));
+    indexesByName.set(columnName, index);
+    return index;
+  };
   const table: CsvTable = {
     format,
     hasColumn: (columnName) => getColumnIndex(columnName) >= 0,
@@ -112,13 +117,14 @@ export function readCsvTable(fileText: string): CsvTable {
 }
 
 /** Calls parseRow for each row, and lists the rows for which it throws `InvalidRowError`. */
-export function parseRows<Value>(
+export function* parseRows<Value>(
   table: CsvTable,
   parseRow: (row: CsvRow) => Value,
-): { values: Value[]; skippedRows: SkippedRow[] } {
+): ParseSteps<{ values: Value[]; skippedRows: SkippedRow[] }> {
   const values: Value[] = [];
   const skippedRows = [...table.malformedRows];
-  for (const row of table.rows) {
+  for (const [rowIndex, row] of table.rows.entries()) {
+    if (rowIndex % ROWS_PER_STEP === 0) yield rowIndex / table.rows.length;
     try {
       values.push(parseRow(row));
     } catch (error) {

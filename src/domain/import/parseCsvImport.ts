@@ -2,7 +2,7 @@ import {
   countImportRecords,
   CSV_FORMAT_NAMES,
   type CsvImport,
-  type ImportClock,
+  type ImportClock, type ParseSteps,
 } from './csvImport';
 import { readCsvTable } from './csvTable';
 import { InvalidFileError } from './InvalidFileError';
@@ -31,11 +31,11 @@ function decodeText(bytes: Uint8Array): string {
 }
 
 /** Parses a Daylio or drip export. Throws `InvalidFileError` if it yields no record. */
-export function parseCsvImport(bytes: Uint8Array, clock: ImportClock): CsvImport {
+export function* parseCsvImport(bytes: Uint8Array, clock: ImportClock): ParseSteps<CsvImport> {
   const text = decodeText(bytes);
   if (text.trim() === '') throw new InvalidFileError('This file is empty.');
   const table = readCsvTable(text);
-  const csvImport = PARSERS[table.format](table, clock);
+  const csvImport = yield* PARSERS[table.format](table, clock);
   csvImport.skippedRows.sort((first, second) => first.rowNumber - second.rowNumber);
   if (countImportRecords(csvImport) > 0) return csvImport;
 

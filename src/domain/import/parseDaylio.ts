@@ -3,7 +3,7 @@ import { createEntry } from '../entries/entry';
 import { MAX_LABEL_LENGTH, moodSchema } from '../entries/entryDetails';
 import { deduplicateLabels } from '../text/labels';
 import { createDateReader, parseTimeCell } from './csvDates';
-import type { CsvImport, ImportClock, LabeledMood } from './csvImport';
+import type { CsvImport, ImportClock, LabeledMood, ParseSteps } from './csvImport';
 import { InvalidRowError, parseRows, type CsvRow, type CsvTable } from './csvTable';
 import { InvalidFileError } from './InvalidFileError';
 import { countMoodLabels } from './moodLabels';
@@ -33,7 +33,7 @@ function readFactors(row: CsvRow): string[] {
   return factors;
 }
 
-export function parseDaylio(table: CsvTable, { now, getOffsetMinutes }: ImportClock): CsvImport {
+export function* parseDaylio(table: CsvTable, { now, getOffsetMinutes }: ImportClock): ParseSteps<CsvImport> {
   const readDate = createDateReader(
     table.rows,
     table.hasColumn('full_date')
@@ -42,7 +42,7 @@ export function parseDaylio(table: CsvTable, { now, getOffsetMinutes }: ImportCl
   );
   const occurrenceCounts = new Map<string, number>();
 
-  const { values, skippedRows } = parseRows(table, (row): LabeledMood => {
+  const { values, skippedRows } = yield* parseRows(table, (row): LabeledMood => {
     const localDate = readDate(row);
     const minuteOfDay = parseTimeCell(row.getCell('time'));
     const start = resolveWallClockTime(localDate, minuteOfDay, getOffsetMinutes);

@@ -4,7 +4,7 @@ import { createEntry, type Entry } from '../entries/entry';
 import type { CycleEventKind } from '../entries/entryDetails';
 import { createVitalSample, type VitalSample } from '../vitals/vitalSample';
 import { createDateReader } from './csvDates';
-import type { CsvImport, ImportClock } from './csvImport';
+import type { CsvImport, ImportClock, ParseSteps } from './csvImport';
 import { InvalidRowError, parseRows, type CsvTable } from './csvTable';
 import { readDripDay, type DripDay } from './readDripDay';
 
@@ -57,11 +57,11 @@ function createDaySamples({ localDate, temperature }: DripDay, clock: ImportCloc
   return [createVitalSample({ ...draft, metric: 'bodyTemp', source: 'file' }, id, time.instant)];
 }
 
-export function parseDrip(table: CsvTable, clock: ImportClock): CsvImport {
+export function* parseDrip(table: CsvTable, clock: ImportClock): ParseSteps<CsvImport> {
   const today = getLocalDate(clock.now);
   const readDate = createDateReader(table.rows, (row) => row.getCell('date'));
   const rowNumbersByDate = new Map<LocalDate, number>();
-  const { values: days, skippedRows } = parseRows(table, (row) => {
+  const { values: days, skippedRows } = yield* parseRows(table, (row) => {
     const localDate = readDate(row);
     if (localDate > today) throw new InvalidRowError('It is in the future.');
     const earlierRowNumber = rowNumbersByDate.get(localDate);

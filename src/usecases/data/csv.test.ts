@@ -99,6 +99,16 @@ describe('import', () => {
     expect(Object.values(dumpTables(services)).flat()).toEqual([]);
   });
 
+  test('reading a long file reports progress between rows', async () => {
+    const text = `full_date,time,mood\n${'2026-01-05,10:00,good\n'.repeat(1000)}`;
+    const onProgress = jest.fn();
+
+    const file = services.filePicker.offerFile('daylio.csv', text);
+    await previewImport(services, file, { ...UNCANCELLED, onProgress });
+
+    expect(onProgress.mock.calls).toEqual([[0], [0.5]]);
+  });
+
   test('a CSV file over 50 MB is refused before it is copied', async () => {
     const copyFile = jest.spyOn(services.fileStore, 'copyFile');
     const file = { uri: 'content://large', displayName: 'daylio.CSV', byteCount: 50_000_001 };

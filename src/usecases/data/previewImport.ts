@@ -82,10 +82,11 @@ async function previewCsv(
   assertCsvSize(byteCount);
   const bytes = await fileStore.readBytes('imports', fileName, 0, byteCount);
   await fileStore.deleteFile('imports', fileName);
-  await reportProgress(control, 0.2);
   const { getNow, getOffsetMinutes } = clock;
-  const csvImport = parseCsvImport(bytes, { now: getNow(), getOffsetMinutes });
-  await reportProgress(control, 0.9);
+  const steps = parseCsvImport(bytes, { now: getNow(), getOffsetMinutes });
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) await reportProgress(control, step.value);
+  const csvImport = step.value;
   const records = [...csvImport.entries, ...csvImport.labeledMoods, ...csvImport.vitalSamples];
   const selection = await database.runTransaction((transaction) =>
     selectNewRecords(transaction, csvImport),

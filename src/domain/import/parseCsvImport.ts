@@ -2,7 +2,8 @@ import {
   countImportRecords,
   CSV_FORMAT_NAMES,
   type CsvImport,
-  type ImportClock, type ParseSteps,
+  type ImportClock,
+  type ParseSteps,
 } from './csvImport';
 import { readCsvTable } from './csvTable';
 import { InvalidFileError } from './InvalidFileError';

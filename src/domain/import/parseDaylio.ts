@@ -33,7 +33,10 @@ function readFactors(row: CsvRow): string[] {
   return factors;
 }
 
-export function* parseDaylio(table: CsvTable, { now, getOffsetMinutes }: ImportClock): ParseSteps<CsvImport> {
+export function* parseDaylio(
+  table: CsvTable,
+  { now, getOffsetMinutes }: ImportClock,
+): ParseSteps<CsvImport> {
   const readDate = createDateReader(
     table.rows,
     table.hasColumn('full_date')

@@ -70,6 +70,28 @@ module.exports = defineConfig([
     },
   },
   {
+    // Touchable requires a label and supplies a role, so no other file may make its own pressable.
+    files: ['app/**', 'src/components/**'],
+    ignores: ['src/components/ui/Touchable.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: [
+            'Pressable',
+            'TouchableOpacity',
+            'TouchableHighlight',
+            'TouchableWithoutFeedback',
+            'Button',
+            'Alert',
+          ],
+          message: 'Use Touchable, Button or Dialog from src/components/ui.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/domain/**'],
     ignores: TEST_FILES,
     rules: {

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -36,9 +35,7 @@ export default function RootLayout(): ReactNode {
         <DeviceSettingsSync />
         <AutomaticHealthSync />
         <AppLockGate>
-          <BottomSheetModalProvider>
-            <RootStack />
-          </BottomSheetModalProvider>
+          <RootStack />
           <ToastHost />
         </AppLockGate>
       </KeyboardProvider>

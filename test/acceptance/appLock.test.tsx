@@ -106,6 +106,15 @@ describe('at launch', () => {
     expect(screen.getByTestId('today')).toBeOnTheScreen();
     expect(settingsStore.getValue().isAppLockEnabled).toBe(false);
   });
+
+  test('does not open without a prompt once the phone has a screen lock again', async () => {
+    const { deviceLock } = await launchWithLock('noScreenLock');
+    deviceLock.result.setValue('cancelled');
+
+    await pressByTestId('lock.disable');
+
+    expect(screen.queryByTestId('today')).toBeNull();
+  });
 });
 
 describe('in the background', () => {

@@ -3,6 +3,7 @@ import { expect, openApp, test } from './preview';
 test('a swipe and the Continue button move through the same cards', async ({ page }) => {
   await openApp(page, null, '/history');
 
+  await page.getByText('Small pieces.').waitFor();
   await page.mouse.move(380, 400);
   await page.mouse.down();
   await page.mouse.move(40, 400, { steps: 12 });

@@ -25,11 +25,16 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
     promptUser();
   }, [promptUser]);
 
-  // Removing a screen lock requires its credential, so opening without a prompt exposes nothing.
-  const openWithoutLock = (): void => {
-    onUnlock();
-    void updateSettings({ isAppLockEnabled: false });
-  };
+  // Removing a screen lock requires its credential, so opening without one exposes nothing.
+  // The check is repeated because the phone may have a screen lock again by now.
+  const openWithoutLock = (): void =>
+    promptUser(undefined, {
+      onSuccess: (newResult) => {
+        if (newResult !== 'noScreenLock') return;
+        onUnlock();
+        void updateSettings({ isAppLockEnabled: false });
+      },
+    });
 
   const footer =
     result === 'noScreenLock' ? (
@@ -56,9 +61,11 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
           <AppText variant="value" role="heading" isCentered style={styles.title}>
             Tessera is locked
           </AppText>
-          <AppText color="textMuted" isCentered>
-            Use your fingerprint, face or screen lock to open your log.
-          </AppText>
+          {result !== 'noScreenLock' && (
+            <AppText color="textMuted" isCentered>
+              Use your fingerprint, face or screen lock.
+            </AppText>
+          )}
         </View>
         {result === 'failed' && (
           <Banner

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN, SPACING, useIsLargeText } from '../../theme';
 import { AppText } from '../ui';
 import type { IntroCardContent } from './introCards';

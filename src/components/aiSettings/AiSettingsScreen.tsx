@@ -29,7 +29,7 @@ const SENT_DATA_ROWS: ListRowProps[] = [
 
 export function AiSettingsScreen(): ReactNode {
   return (
-    <Screen testID="aiSettings" header={<StackHeader title="AI features" />}>
+    <Screen testID="aiSettings" header={<StackHeader title="AI settings" />}>
       <ListGroup>
         <AiConsentToggle />
       </ListGroup>

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useIsFocused, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAiAccess } from '../../hooks/ai/useAiAccess';
 import { useAiProviderSettings } from '../../hooks/ai/useAiProviderSettings';
@@ -8,6 +8,7 @@ import { ConnectionTest } from './ConnectionTest';
 
 export function ProviderSection(): ReactNode {
   const router = useRouter();
+  const isFocused = useIsFocused();
   const { status, provider, host } = useAiAccess();
   const isOwnProvider = useSetting('aiProvider') !== null;
   const { keyHost, removeKey, removeProvider } = useAiProviderSettings();
@@ -56,7 +57,8 @@ export function ProviderSection(): ReactNode {
           />
         )}
       </ListGroup>
-      {status === 'on' && <ConnectionTest key={JSON.stringify([provider, keyHost])} />}
+      {/* The key discards a result once the provider or the API key may have changed. */}
+      {status === 'on' && <ConnectionTest key={JSON.stringify([provider, keyHost, isFocused])} />}
       <Dialog
         isVisible={isRemoveDialogVisible}
         title="Remove this provider?"

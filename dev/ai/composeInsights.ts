@@ -18,14 +18,15 @@ function getLabel(summary: LogSummary, metricId: string): string {
   return /^[A-Z][a-z]/.test(label) ? label.toLowerCase() : label;
 }
 
-/** "Caffeine is linked to less sleep the next day". */
+/** "Caffeine is linked to less sleep that night". */
 export function describePattern(summary: LogSummary, pattern: GradedPair): string {
   const [lowerWord, higherWord] = /Minutes|bloating|Pain|Mg|Drinks|energy/.test(pattern.outcome)
     ? ['less', 'more']
     : ['lower', 'higher'];
   const predictor = capitalizeLabel(getLabel(summary, pattern.predictor));
   const direction = pattern.correlation < 0 ? lowerWord : higherWord;
-  const timing = pattern.lagDays === 0 ? '' : ' afterwards';
+  const laterTiming = /sleep/i.test(pattern.outcome) ? ' that night' : ' the next day';
+  const timing = pattern.lagDays === 0 ? '' : laterTiming;
   return `${predictor} is linked to ${direction} ${getLabel(summary, pattern.outcome)}${timing}`;
 }
 

@@ -30,6 +30,7 @@ test('ask', async ({ page }) => {
 
   await pressDevControls(page, 'dev.ai.mode.pending');
   await page.getByTestId('ask.retry').click();
+  await expect(page.getByTestId('ask.pending')).toBeVisible();
   await captureState(page, 'ask-sending');
   await page.getByTestId('ask.stop').click();
 
@@ -65,6 +66,7 @@ test('ai insights', async ({ page }) => {
 
   await page.getByTestId('insights.generate').click();
   await page.getByTestId('insights.card.rateUp').click();
+  await expect(page.getByTestId('insights.card.rateUp')).toBeChecked();
   await captureState(page, 'ai-insights-card');
 
   await pressDevControls(page, 'dev.ai.mode.pending');
@@ -83,6 +85,7 @@ test('ai insights', async ({ page }) => {
 test('ai insights progress', async ({ page }) => {
   await openAskWithAiOn(page, 'empty');
   await page.getByTestId('tab.insights').click();
+  await expect(page.getByText('Log 7 more days first.')).toBeVisible();
   await captureState(page, 'ai-insights-progress', page.getByTestId('insights.aiIntro'));
 });
 

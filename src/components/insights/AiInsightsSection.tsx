@@ -1,30 +1,35 @@
 import pluralize from 'pluralize';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_INSIGHT_DAY_COUNT } from '../../domain/ai/buildInsightsRequest';
 import { useInsightCards } from '../../hooks/ai/useInsightCards';
 import { useInsightGeneration } from '../../hooks/ai/useInsightGeneration';
 import { SPACING } from '../../theme';
 import { AiActionPanel } from '../ai/AiActionPanel';
-import { Button, QueryContent } from '../ui';
+import { Button, QueryContent, Skeleton } from '../ui';
 import { InsightCard } from './InsightCard';
 import { InsightsIntroCard } from './InsightsIntroCard';
 
 /** More would push the patterns found on the phone off the screen. */
 const COLLAPSED_CARD_COUNT = 1;
+const SKELETON_HEIGHTS = [140];
 
 export function AiInsightsSection(): ReactNode {
   const cards = useInsightCards();
-  const { action, request, recordedDayCount, generateCards } = useInsightGeneration(cards);
+  const { action, request, recordedDayCount, disabledReason, isCountingDays, generateCards } =
+    useInsightGeneration(cards);
   const [isExpanded, setIsExpanded] = useState(false);
-  const missingDayCount = MIN_INSIGHT_DAY_COUNT - (recordedDayCount ?? MIN_INSIGHT_DAY_COUNT);
 
   return (
     <View style={styles.section} testID="insights.ai">
-      <QueryContent query={cards.query} skeletonHeights={[160]}>
+      <QueryContent query={cards.query} skeletonHeights={SKELETON_HEIGHTS}>
         {({ insights }) => (
           <>
-            {insights.length === 0 && <InsightsIntroCard recordedDayCount={recordedDayCount} />}
+            {insights.length === 0 &&
+              (isCountingDays ? (
+                <Skeleton heights={SKELETON_HEIGHTS} />
+              ) : (
+                <InsightsIntroCard recordedDayCount={recordedDayCount} />
+              ))}
             {insights.slice(0, isExpanded ? undefined : COLLAPSED_CARD_COUNT).map((insight) => (
               <InsightCard
                 key={insight.id}
@@ -54,9 +59,7 @@ export function AiInsightsSection(): ReactNode {
         action={action}
         request={request}
         label="Generate insights"
-        disabledReason={
-          missingDayCount > 0 ? `Log ${pluralize('more day', missingDayCount, true)} first.` : null
-        }
+        disabledReason={disabledReason}
         onSend={(sentRequest) => void generateCards(sentRequest)}
         testID="insights.generate"
       />

@@ -5,7 +5,6 @@ import type { Insight, InsightRating } from '../../domain/ai/insight';
 import { getMetric, isMetricId } from '../../domain/metrics/metric';
 import { NOT_MEDICAL_NOTE } from '../../domain/notices';
 import { EVIDENCE_LABELS } from '../../domain/patterns/describePattern';
-import { joinSummaryParts } from '../../domain/text/labels';
 import { useToday } from '../../hooks/useToday';
 import { SPACING } from '../../theme';
 import { AppText, Badge, Card, Icon, IconButton, Row } from '../ui';
@@ -56,10 +55,12 @@ export function InsightCard({ insight, onRate, onDelete }: InsightCardProps): Re
       <Row>
         <View style={styles.fill}>
           <AppText variant="captionStrong" color={isConfirmed ? 'text' : 'mood'}>
-            {isConfirmed ? EVIDENCE_LABELS[evidenceGrade] : 'Unconfirmed: this may be chance'}
+            {isConfirmed
+              ? `${EVIDENCE_LABELS[evidenceGrade]} · ${evidenceDayCount} days`
+              : 'Unconfirmed: this may be chance'}
           </AppText>
           <AppText variant="caption" color="textMuted">
-            {joinSummaryParts([rangeText, evidenceDayCount !== null && `${evidenceDayCount} days`])}
+            {rangeText}
           </AppText>
         </View>
         <View style={styles.edgeButtons}>
@@ -88,7 +89,7 @@ export function InsightCard({ insight, onRate, onDelete }: InsightCardProps): Re
           {"This topic won't come up again."}
         </AppText>
       )}
-      <AppText variant="caption" color="textMuted">
+      <AppText variant="caption" color="textMuted" style={styles.note}>
         {NOT_MEDICAL_NOTE}
       </AppText>
     </Card>
@@ -98,7 +99,8 @@ export function InsightCard({ insight, onRate, onDelete }: InsightCardProps): Re
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   fill: { flex: 1 },
-  spaced: { marginTop: SPACING.xs },
+  note: { marginTop: SPACING.xs, fontSize: 11, lineHeight: 15 },
+  spaced: { marginVertical: SPACING.xs },
   // Aligns the icons with the card's content, and keeps their touch targets from adding height.
   edgeButtons: { flexDirection: 'row', marginVertical: -SPACING.md, marginRight: -SPACING.md },
 });

@@ -11,7 +11,7 @@ export function InsightsIntroCard({
   const isCollecting = recordedDayCount !== null && recordedDayCount < MIN_INSIGHT_DAY_COUNT;
   const progressText = `${recordedDayCount} of ${MIN_INSIGHT_DAY_COUNT} days logged`;
   return (
-    <Card isHero testID="insights.aiIntro">
+    <Card isHero={recordedDayCount !== null && !isCollecting} testID="insights.aiIntro">
       <Row>
         <Icon name="sparkles" size={16} color="accent" />
         <AppText variant="sectionLabel" color="accent">

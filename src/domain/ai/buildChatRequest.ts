@@ -23,7 +23,7 @@ export interface FullLog extends RecentLog {
   olderDateBounds: LocalDate[];
 }
 
-export interface ChatContext {
+interface ChatContext {
   log: FullLog;
   question: string;
   namedMonthValues: readonly DailyValues[];

@@ -4,7 +4,7 @@ import { getMetric } from '../metrics/metric';
 import { joinSummaryParts } from '../text/labels';
 import type { AiRequest, LogSummary } from './aiRequest';
 
-export interface RequestPart {
+interface RequestPart {
   title: string;
   detail: string;
 }

@@ -45,7 +45,7 @@ type ContentPart =
   { type: 'text'; text: string } | { type: 'image_url'; image_url: { url: string } };
 
 /** The `messages` of a Chat Completions request. */
-export type PromptMessages = [
+type PromptMessages = [
   { role: 'system'; content: string },
   { role: 'user'; content: string | ContentPart[] },
 ];

@@ -4,7 +4,7 @@ import type { AiProviderForm } from '../../domain/ai/aiProvider';
 import { removeAiProvider, saveAiProvider } from '../../usecases/ai/saveAiProvider';
 import { useLogQuery } from '../useLogQuery';
 
-export interface AiProviderSettings {
+interface AiProviderSettings {
   /** The host that has a saved key. The key itself never reaches a screen. */
   keyHost: string | null;
   /** Each resolves with true on success, and shows a failure as a toast. */

@@ -4,7 +4,7 @@ import { useFormatter } from '../../context/FormatterContext';
 import { useServices } from '../../context/ServicesContext';
 import { useShowToast } from '../../context/ToastContext';
 import type { AiRequest } from '../../domain/ai/aiRequest';
-import { buildInsightsRequest } from '../../domain/ai/buildInsightsRequest';
+import { buildInsightsRequest, MIN_INSIGHT_DAY_COUNT } from '../../domain/ai/buildInsightsRequest';
 import { listRecordedDates } from '../../domain/ai/metricRows';
 import { listCandidatePatterns } from '../../domain/patterns/candidatePatterns';
 import { generateInsights } from '../../usecases/ai/insights';
@@ -17,12 +17,16 @@ import { useAiAccess } from './useAiAccess';
 import { useAiAction, type AiAction } from './useAiAction';
 import type { InsightCards } from './useInsightCards';
 
-export interface InsightGeneration {
+interface InsightGeneration {
   action: AiAction;
   /** Null with AI off, and while the log is being read. */
   request: AiRequest<'generateInsights'> | null;
   /** The recent days with any data; null with AI off, and until they are counted. */
   recordedDayCount: number | null;
+  /** Why the log does not allow a generation yet. */
+  disabledReason: string | null;
+  /** True until `recordedDayCount` is first known. */
+  isCountingDays: boolean;
   /** Resolves once the cards are stored or the request has failed. */
   generateCards: (request: AiRequest<'generateInsights'>) => Promise<void>;
 }
@@ -69,11 +73,21 @@ export function useInsightGeneration(cards: InsightCards): InsightGeneration {
     [recentValues],
   );
 
+  // After a write, the cached values may still hold an entry that the user has just deleted.
+  const freshRequest = patternsQuery.isStale || valuesQuery.isStale ? null : request;
+  const getDisabledReason = (): string | null => {
+    if (patternsQuery.isError || valuesQuery.isError) return "Couldn't read your log.";
+    const missingDayCount = MIN_INSIGHT_DAY_COUNT - (recordedDayCount ?? MIN_INSIGHT_DAY_COUNT);
+    if (missingDayCount > 0) return `Log ${pluralize('more day', missingDayCount, true)} first.`;
+    return freshRequest ? null : 'Reading your log…';
+  };
+
   return {
     action,
-    // After a write, the cached values may still hold an entry that the user has just deleted.
-    request: patternsQuery.isStale || valuesQuery.isStale ? null : request,
+    request: freshRequest,
     recordedDayCount,
+    disabledReason: getDisabledReason(),
+    isCountingDays: valuesQuery.isLoading,
     generateCards: async (sentRequest) => {
       const counts = await action.run((sendRequest) =>
         generateInsights(services, sendRequest, sentRequest, report?.patterns ?? []),

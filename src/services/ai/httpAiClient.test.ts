@@ -186,6 +186,12 @@ describe('failure', () => {
       'HTTP 400 about the model',
       respondWithError(400, { code: 'model_not_found' }),
     ],
+    [
+      'modelUnknown',
+      'a model error that mentions the key',
+      respondWithError(404, 'The model does not exist or your API key has no access'),
+    ],
+    ['timeout', 'HTTP 504', respondWith(504, '')],
     ['addressInvalid', 'any other HTTP 404', respondWith(404, 'Not Found')],
     ['addressInvalid', 'a web page', respondWith(200, '<!doctype html><title>Sign in</title>')],
     [

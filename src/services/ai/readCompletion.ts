@@ -39,10 +39,10 @@ function findProviderError({ status, data }: HttpResponse): ProviderError | null
 const CREDIT_PATTERN = /insufficient[_ ](quota|credit|balance|funds)|credit balance/i;
 const KEY_PATTERN = /api[_ -]?key/i;
 const MODERATION_PATTERN = /content[_ ](filter|policy)|moderation/i;
-const IMAGE_PATTERN = /image|vision|multi-?modal/i;
+const IMAGE_PATTERN = /image|vision|multi-?modal|content must be a string/i;
 const CONTEXT_PATTERN = /context[_ ](length|window|size)|too (long|large)|too many tokens/i;
 const MODEL_PATTERN =
-  /model.{0,120}(not[_ ](found|exist|a valid))|(unknown|invalid|no such) model/i;
+  /model.{0,120}(not[_ ](found|exist))|(unknown|invalid|no such|not a valid) model/i;
 
 function classifyProviderError({ status, text }: ProviderError, call: AiCall): AiErrorCode {
   // A browser reports a redirect that it did not follow as status 0.
@@ -50,9 +50,11 @@ function classifyProviderError({ status, text }: ProviderError, call: AiCall): A
   if (status === 402 || CREDIT_PATTERN.test(text)) return 'creditExhausted';
   if (status === 429 || status === 503 || status === 529) return 'busy';
   if (MODERATION_PATTERN.test(text)) return 'refused';
-  if (status === 401 || status === 403 || KEY_PATTERN.test(text)) return 'keyRejected';
-  if (status === 413 || CONTEXT_PATTERN.test(text)) return 'requestTooLarge';
+  if (status === 401) return 'keyRejected';
   if (MODEL_PATTERN.test(text)) return 'modelUnknown';
+  if (status === 403 || KEY_PATTERN.test(text)) return 'keyRejected';
+  if (status === 408 || status === 504) return 'timeout';
+  if (status === 413 || CONTEXT_PATTERN.test(text)) return 'requestTooLarge';
   if (call === 'analysePhoto' && IMAGE_PATTERN.test(text)) return 'imagesUnsupported';
   if (status === 404 && /model/i.test(text)) return 'modelUnknown';
   return status === 404 || status === 405 ? 'addressInvalid' : 'providerFailed';

@@ -12,7 +12,7 @@ import type { SendAiRequest } from './runAiJob';
 
 type AskServices = Pick<Services, 'database' | 'clock' | 'generateId' | 'settingsStore'>;
 
-export interface AskOptions {
+interface AskOptions {
   draft: ChatDraft;
   /** The failed question to send again. It moves to the end of the conversation. */
   retryId?: string;

@@ -5,7 +5,7 @@ import type { AiResults } from '../../domain/ai/aiResults';
 import { JobSuspendedError } from '../jobRunner';
 import type { Services } from '../services';
 
-export type AiServices = Pick<
+type AiServices = Pick<
   Services,
   'aiClient' | 'bundledAiProvider' | 'secretStore' | 'settingsStore' | 'networkStatus' | 'jobRunner'
 >;

@@ -44,7 +44,6 @@ export function IntroCarousel({ cardIndex, onSwipe }: IntroCarouselProps): React
           data={INTRO_CARDS}
           defaultIndex={cardIndex}
           loop={false}
-          overscrollEnabled={false}
           animation={ANIMATION}
           itemSize={layout.width}
           onConfigurePanGesture={limitToHorizontalSwipes}

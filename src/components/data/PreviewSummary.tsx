@@ -36,7 +36,7 @@ export function PreviewSummary(props: PreviewSummaryProps): ReactNode {
       {shownCounts.length > 0 && (
         <View style={styles.counts}>
           {shownCounts.map(([label, count]) => (
-            <View key={label} accessible style={styles.count}>
+            <View key={label} accessible>
               <AppText variant="value">{formatNumber(count)}</AppText>
               <AppText variant="caption" color="textMuted">
                 {label}
@@ -56,6 +56,5 @@ export function PreviewSummary(props: PreviewSummaryProps): ReactNode {
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, rowGap: SPACING.md },
-  count: { minWidth: 72 },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20, rowGap: SPACING.md },
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, RefreshControl } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { DIMENSIONS } from '../../src/domain/dimensions';
 import { buildEntry, listStoredEntries } from '../helpers/records';
@@ -69,6 +69,15 @@ describe('Today', () => {
     Dimensions.set({ window: { ...INITIAL_WINDOW, fontScale } });
     await renderAppWithEntries();
     expect(screen.getByTestId('today.cell.sleep')).toHaveStyle({ width: expectedWidth });
+  });
+
+  test('syncs Health Connect on a pull', async () => {
+    const services = await renderAppWithEntries([], { settings: { grantedTypes: ['sleep'] } });
+    services.healthHub.grantedTypes.setValue(['sleep']);
+    services.clock.setNow('2026-04-08 19:00');
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await flushPendingWork();
+    expect(services.settingsStore.getValue().lastSyncAt).toBe(services.clock.getNow().instant);
   });
 
   test('recovers from a failed read', async () => {

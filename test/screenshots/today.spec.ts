@@ -1,5 +1,13 @@
-import { answerPicker, openApp, pressDevControls, test } from '../e2e/preview';
+import type { Page } from '@playwright/test';
+import { answerPicker, expect, openApp, pressDevControls, test } from '../e2e/preview';
 import { captureState } from './captureState';
+
+/** Opens the sheet over a loaded Today, and waits until it has slid in. */
+async function openQuickLog(page: Page, contentTestId: string) {
+  await page.getByTestId('today.hero').waitFor();
+  await page.getByTestId('today.quickLog').click();
+  await expect(page.getByTestId(contentTestId).first()).toBeInViewport({ ratio: 1 });
+}
 
 test('Today with data', async ({ page }) => {
   await openApp(page, 'demo');
@@ -32,8 +40,7 @@ test('Today with long text', async ({ page }) => {
   await page.getByTestId('toast').waitFor();
   await openApp(page, 'empty');
   await captureState(page, 'today-long-text', page.getByTestId('today.tile.meal'));
-  await page.getByTestId('today.quickLog').click();
-  await page.getByTestId('quickLog.suggestion').hover();
+  await openQuickLog(page, 'quickLog.suggestion');
   await captureState(page, 'quick-log-long-text');
 });
 
@@ -49,26 +56,24 @@ test('Today while loading and after a failed read', async ({ page }) => {
 
 test('Quick log', async ({ page }) => {
   await openApp(page, 'demo');
-  await page.getByTestId('today.quickLog').click();
-  await page.getByTestId('quickLog.suggestion').first().hover();
+  await openQuickLog(page, 'quickLog.suggestion');
   await captureState(page, 'quick-log-filled');
 });
 
 test('Quick log for a new user on a past day', async ({ page }) => {
   await openApp(page, 'empty', '/?date=2026-04-07');
-  await page.getByTestId('today.quickLog').click();
-  await page.getByTestId('quickLog.empty').hover();
+  await openQuickLog(page, 'quickLog.empty');
   await captureState(page, 'quick-log-empty');
 });
 
-test('day detail with data', async ({ page }) => {
-  test.slow();
-  for (const type of ['sleep', 'mood', 'meal', 'activity', 'gut', 'substance', 'weight']) {
-    await openApp(page, 'demo', `/metric/${type}?date=2026-04-06`);
+for (const type of ['sleep', 'mood', 'meal', 'activity', 'gut', 'substance', 'weight']) {
+  test(`day detail of ${type}`, async ({ page }) => {
+    await openApp(page, 'demo', `/metric/${type}?date=2026-04-04`);
     await page.getByTestId('dayDetail.hero').waitFor();
+    await page.getByTestId('chart').waitFor();
     await captureState(page, `day-${type}`);
-  }
-});
+  });
+}
 
 test('day detail without data', async ({ page }) => {
   await openApp(page, 'empty', '/metric/sleep');

@@ -99,7 +99,7 @@ function FittedSparkline({ values, type }: { values: DailySeries; type: EntryTyp
 }
 
 const styles = StyleSheet.create({
-  valueRow: { alignItems: 'flex-start', minHeight: 34 },
+  valueRow: { alignItems: 'flex-start', minHeight: 36 },
   value: { flexShrink: 1 },
   sparkline: { flex: 1, alignItems: 'flex-end', paddingTop: 2 },
 });

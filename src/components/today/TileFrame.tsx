@@ -66,7 +66,7 @@ const createStyles = (colors: Colors) =>
       alignItems: 'center',
       gap: SPACING.sm,
       minHeight: ADD_BUTTON_SIZE,
-      marginBottom: 10,
+      marginBottom: SPACING.sm,
     },
     compactTitle: { gap: SPACING.xs },
     addButton: { position: 'absolute', top: 3, right: 3 },

@@ -58,6 +58,7 @@ export function MealForm({ context }: { context: EntryFormContext<'meal'> }): Re
       onFinish={entry ? undefined : returnToToday}
     >
       <CaptureButtons />
+      <MealPhoto />
       <FormField control={control} name="details.mealType">
         {(field) => (
           <SegmentedControl
@@ -97,7 +98,6 @@ export function MealForm({ context }: { context: EntryFormContext<'meal'> }): Re
           )}
         </FormField>
       </Section>
-      <MealPhoto />
       {entry && <SavedMealGuidance meal={entry} />}
     </EntryFormScreen>
   );

@@ -42,7 +42,13 @@ test('keeps the stored value across a change of unit', () => {
   expect([input.text, quantityInputSchema.parse(input)]).toEqual(['141.5', 64.2]);
 });
 
-test('keeps a typed number as typed across a change of unit', () => {
+test('converts an adjusted value across a change of unit', () => {
+  const input = { ...createQuantityInput(64.2, 'kg', TEST_FORMATTER), text: '64.5' };
+
+  expect(quantityInputSchema.parse(changeQuantityUnit(input, 'lb', TEST_FORMATTER))).toBe(64.5);
+});
+
+test('keeps a number that was typed in the unit chosen afterwards', () => {
   const input = { ...createQuantityInput(64.2, 'kg', TEST_FORMATTER), text: '150' };
 
   expect(changeQuantityUnit(input, 'lb', TEST_FORMATTER)).toMatchObject({

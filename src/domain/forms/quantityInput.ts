@@ -57,17 +57,19 @@ export const quantityInputSchema = z
   .transform(readQuantityInput);
 
 /**
- * Switches the field's unit. A stored value is converted; a typed number is kept as typed,
- * because the user read it in the unit that they now choose.
+ * Switches the field's unit. The number is converted if it is nearer to `initialValue` in the old
+ * unit. Otherwise the user typed it in the unit that they now choose, and it stays as typed.
  */
 export function changeQuantityUnit(
   input: QuantityInput,
   unit: DisplayUnit,
   formatter: Formatter,
 ): QuantityInput {
-  const isUnchanged =
-    input.initialValue !== null && readQuantityInput(input) === input.initialValue;
-  return isUnchanged
-    ? createQuantityInput(input.initialValue, unit, formatter)
-    : { ...input, unit };
+  const { initialValue } = input;
+  const relabeledInput = { ...input, unit };
+  const value = readQuantityInput(input);
+  const relabeledValue = readQuantityInput(relabeledInput);
+  if (initialValue === null || value === null || relabeledValue === null) return relabeledInput;
+  const isInOldUnit = Math.abs(value - initialValue) < Math.abs(relabeledValue - initialValue);
+  return isInOldUnit ? createQuantityInput(value, unit, formatter) : relabeledInput;
 }

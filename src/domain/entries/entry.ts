@@ -11,7 +11,7 @@ import type { EntryType } from '../dimensions';
 import { RECORD_SOURCES, type RecordSource } from '../recordSource';
 import { entryDetailsSchema, type EntryDetails } from './entryDetails';
 
-export const entryBaseSchema = z.object({
+const entryBaseSchema = z.object({
   id: z.string().min(1),
   startAt: instantSchema,
   startOffsetMinutes: offsetMinutesSchema,

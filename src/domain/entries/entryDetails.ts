@@ -19,8 +19,8 @@ export const SLEEP_STAGES = ['deep', 'light', 'rem', 'asleep', 'awake'] as const
 
 export const MAX_LABEL_LENGTH = 200;
 export const LABEL_LENGTH_MESSAGE = `Use at most ${MAX_LABEL_LENGTH} characters.`;
-export const MIN_WEIGHT_KG = 20;
-export const MAX_WEIGHT_KG = 400;
+const MIN_WEIGHT_KG = 20;
+const MAX_WEIGHT_KG = 400;
 
 const textSchema = z.string().max(MAX_LABEL_LENGTH, LABEL_LENGTH_MESSAGE);
 const tagsSchema = z.array(textSchema);
@@ -62,7 +62,7 @@ export const moodSchema = z.object({
   factors: tagsSchema,
 });
 
-export const sleepStageIntervalSchema = z.object({
+const sleepStageIntervalSchema = z.object({
   stage: z.enum(SLEEP_STAGES),
   startAt: instantSchema,
   endAt: instantSchema,

@@ -85,7 +85,7 @@ export const SUBSTANCE_UNIT_LABELS: Record<SubstanceUnit, { singular: string; pl
 };
 
 /** "1 cup · about 95 mg". */
-export function describeDose(dose: DetailsOf<'substance'>, formatter: Formatter): string {
+function describeDose(dose: DetailsOf<'substance'>, formatter: Formatter): string {
   const unitLabel = SUBSTANCE_UNIT_LABELS[dose.unit][dose.amount === 1 ? 'singular' : 'plural'];
   return joinSummaryParts([
     `${formatter.formatNumber(dose.amount, 3)} ${unitLabel}`,

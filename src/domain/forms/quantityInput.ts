@@ -40,7 +40,7 @@ export function createQuantityInput(
 }
 
 /** Returns the value to store. An unchanged number gives `initialValue` itself, not a conversion. */
-export function readQuantityInput({ text, unit, initialValue }: QuantityInput): number | null {
+function readQuantityInput({ text, unit, initialValue }: QuantityInput): number | null {
   const displayValue = parseNumberInput(text);
   if (displayValue === null) return null;
   const isUnchanged = initialValue !== null && displayValue === roundForInput(initialValue, unit);

@@ -14,6 +14,9 @@ interface SegmentedControlProps<Value> {
   testID?: string;
 }
 
+/** More options than this are sized by their labels, so that they fit a narrow screen. */
+const MAX_EQUAL_OPTION_COUNT = 2;
+
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
@@ -34,7 +37,10 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             testID={testID && `${testID}.${option.value}`}
-            style={styles.touchTarget}
+            style={[
+              styles.touchTarget,
+              options.length <= MAX_EQUAL_OPTION_COUNT && styles.equalWidth,
+            ]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <AppText variant="bodyStrong" color={isSelected ? 'text' : 'textMuted'}>
@@ -62,6 +68,7 @@ const createStyles = (colors: Colors) =>
       padding: SPACING.xs,
       borderRadius: RADIUS.input,
     },
+    equalWidth: { flexBasis: 0 },
     segment: {
       flexGrow: 1,
       alignItems: 'center',

@@ -67,6 +67,7 @@ test('ai insights', async ({ page }) => {
   await page.getByTestId('insights.generate').click();
   await page.getByTestId('insights.card.rateUp').click();
   await expect(page.getByTestId('insights.card.rateUp')).toBeChecked();
+  await expect(page.getByText('3 new insights')).toBeHidden();
   await captureState(page, 'ai-insights-card');
 
   await pressDevControls(page, 'dev.ai.mode.pending');

@@ -5,10 +5,10 @@ import { useUpdateSettings } from '../../hooks/useSettings';
 import { ToggleRow } from '../ui';
 
 export function describeAiConsent(host: string | null): string {
-  return (
-    'Only when you tap an AI button, a meal, a photo or a summary of your log is sent to ' +
-    (host ? `the language model at ${host}.` : 'a language model provider that you choose.')
-  );
+  const recipient = host
+    ? `the language model at ${host}`
+    : 'a language model provider that you choose';
+  return `A meal, a photo or a summary of your log is sent to ${recipient}, only when you tap an AI button.`;
 }
 
 /** A row for a `ListGroup`. Without a provider, turning it on opens the provider form. */

@@ -15,7 +15,6 @@ export interface AiAction {
   isRunning: boolean;
   /** The failure of the last run. A cancellation is not a failure. */
   failure: AiFailure | null;
-  clearFailure: () => void;
 }
 
 /** Runs one cancellable AI action at a time. Unmounting cancels it. */
@@ -48,6 +47,5 @@ export function useAiAction(): AiAction {
     cancel: () => controllerRef.current?.abort(),
     isRunning,
     failure,
-    clearFailure: () => setFailure(null),
   };
 }

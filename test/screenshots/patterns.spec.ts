@@ -40,7 +40,7 @@ test('insights in the first weeks', async ({ page }) => {
   await page.getByTestId('insights.progress').waitFor();
   await captureState(page, 'insights-week');
   await page.getByTestId('insights.topic.mood').click();
-  await page.getByTestId('affects.morePending').waitFor();
+  await page.getByTestId('affects.pending.sleepMinutes').waitFor();
   await captureState(page, 'affects-week');
 });
 

@@ -18,6 +18,8 @@ function describeAnalyzedDays(dailyValues: DailyValues | undefined): string {
 export function InsightsScreen(): ReactNode {
   const query = usePatterns();
   const isAiOn = useAiAccess().status === 'on';
+  // It reads the same log, so it would only repeat the error.
+  const aiSection = !query.isError && <AiInsightsSection />;
   const overline = describeAnalyzedDays(query.data?.dailyValues);
   return (
     <Screen
@@ -25,15 +27,11 @@ export function InsightsScreen(): ReactNode {
       header={<TabHeader title="Insights" overline={overline} />}
       testID="insights.screen"
     >
-      {isAiOn && <AiInsightsSection />}
+      {isAiOn && aiSection}
       <QueryContent query={query} skeletonHeights={[220, 220, 130]}>
         {(report) => <LocalInsights report={report} />}
       </QueryContent>
-      {!isAiOn && (
-        <Section title="With AI">
-          <AiInsightsSection />
-        </Section>
-      )}
+      {!isAiOn && aiSection && <Section title="With AI">{aiSection}</Section>}
       <MedicalFooter />
     </Screen>
   );

@@ -141,5 +141,5 @@ const styles = StyleSheet.create({
   marks: { position: 'absolute', top: -OVERHANG, left: -OVERHANG },
   xLabels: { flexDirection: 'row' },
   tickLabel: { flex: 1, alignItems: 'center' },
-  columnLabel: { flex: 1 },
+  columnLabel: { flex: 1, paddingHorizontal: SPACING.xs },
 });

@@ -62,7 +62,7 @@ export function PatternSummary({ pattern }: { pattern: Pattern }): ReactNode {
 const styles = StyleSheet.create({
   groups: { gap: SPACING.sm },
   group: { gap: SPACING.xs },
-  groupLabel: { flexShrink: 1 },
+  groupLabel: { flex: 1 },
   bar: { height: 8, minWidth: 8, borderRadius: RADIUS.pill },
   mutedBar: { opacity: 0.4 },
 });

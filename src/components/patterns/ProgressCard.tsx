@@ -10,15 +10,15 @@ const TILES_PER_ROW = 10;
 function describeProgress(loggedDayCount: number): { title: string; message: string } {
   if (loggedDayCount === 0) {
     return {
-      title: 'Your patterns start here',
+      title: 'Patterns start here',
       message:
-        'Log how you eat, sleep and feel, and Tessera looks for links on this phone. Each day counts once it is over.',
+        'Log how you eat, sleep and feel, and Tessera looks for links on this phone. Each finished day fills a tile.',
     };
   }
   if (loggedDayCount >= CONCLUSIVE_DAY_COUNT) {
     return {
       title: 'No clear pattern yet',
-      message: `Nothing in your ${loggedDayCount} logged days stands out from chance. Many real links take about three months to show.`,
+      message: `Nothing in your ${loggedDayCount} logged days stands out from chance. Subtle links take months to show, and only in what you log.`,
     };
   }
   return {
@@ -32,16 +32,25 @@ function describeProgress(loggedDayCount: number): { title: string; message: str
 
 /** One tile per logged day of the first month. The card's title gives the same count as text. */
 function DayMosaic({ filledCount }: { filledCount: number }): ReactNode {
-  const emptyStyle = { backgroundColor: useColors().text, opacity: 0.1 };
+  const colors = useColors();
+  const emptyStyle = { backgroundColor: colors.text, opacity: 0.1 };
+  const nextStyle = { borderColor: colors.accent, borderWidth: 2 };
   return (
     <View aria-hidden style={styles.mosaic}>
       {Array.from({ length: CONCLUSIVE_DAY_COUNT / TILES_PER_ROW }, (_, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {Array.from({ length: TILES_PER_ROW }, (_, columnIndex) => {
-            const isFilled = rowIndex * TILES_PER_ROW + columnIndex < filledCount;
+            const index = rowIndex * TILES_PER_ROW + columnIndex;
             return (
-              <View key={columnIndex} style={[styles.tile, !isFilled && emptyStyle]}>
-                {isFilled && <GradientFill gradient="buttonGradient" />}
+              <View
+                key={columnIndex}
+                style={[
+                  styles.tile,
+                  index === filledCount && nextStyle,
+                  index > filledCount && emptyStyle,
+                ]}
+              >
+                {index < filledCount && <GradientFill gradient="buttonGradient" />}
               </View>
             );
           })}
@@ -70,5 +79,5 @@ const TILE_GAP = 6;
 const styles = StyleSheet.create({
   mosaic: { gap: TILE_GAP },
   row: { flexDirection: 'row', gap: TILE_GAP },
-  tile: { flex: 1, aspectRatio: 1, borderRadius: 8, overflow: 'hidden' },
+  tile: { flex: 1, aspectRatio: 1, borderRadius: 7, overflow: 'hidden' },
 });

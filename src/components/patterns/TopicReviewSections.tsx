@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { DIMENSION_LABELS, DIMENSIONS, type Dimension } from '../../domain/dimensions';
 import { getMetric, type MetricId } from '../../domain/metrics/metric';
 import { describeShortfall, getProgress } from '../../domain/patterns/coverage';
-import { getInlineLabel } from '../../domain/patterns/metricPhrases';
-import type { TopicReview } from '../../domain/patterns/reviewLinks';
+import { getInlineLabel, joinInlineLabels } from '../../domain/patterns/metricPhrases';
+import type { PendingGroup } from '../../domain/patterns/reviewLinks';
 import { capitalizeLabel } from '../../domain/text/labels';
 import { RADIUS, SPACING, useColors } from '../../theme';
 import { AppText, Banner, DimensionIcon, ListGroup, ListRow, ProgressBar, Section } from '../ui';
 import { ExpandableList } from './ExpandableList';
 
-const INITIAL_PENDING_COUNT = 6;
+const INITIAL_PENDING_COUNT = 8;
+const MAX_NAME_COUNT = 3;
 
 /** The names are neutral in color: a green one would read as an all-clear. */
 function UnlinkedGroup({ dimension, ids }: { dimension: Dimension; ids: MetricId[] }): ReactNode {
@@ -58,22 +59,22 @@ export function UnlinkedSection({ ids }: { ids: readonly MetricId[] }): ReactNod
   );
 }
 
-export function PendingSection({ pending }: Pick<TopicReview, 'pending'>): ReactNode {
-  if (pending.length === 0) return null;
+export function PendingSection({ groups }: { groups: readonly PendingGroup[] }): ReactNode {
+  if (groups.length === 0) return null;
   return (
     <Section title="Needs more days">
       <ExpandableList
-        items={pending}
+        items={groups}
         initialCount={INITIAL_PENDING_COUNT}
         testID="affects.morePending"
       >
         {(visibleItems) => (
           <ListGroup>
-            {visibleItems.map(({ predictor, shortfall }) => {
-              const { label, dimension } = getMetric(predictor);
+            {visibleItems.map(({ dimension, predictors, shortfall }) => {
+              const label = capitalizeLabel(joinInlineLabels(predictors, MAX_NAME_COUNT));
               return (
                 <ListRow
-                  key={predictor}
+                  key={predictors[0]}
                   title={label}
                   subtitle={describeShortfall(shortfall)}
                   leading={<DimensionIcon dimension={dimension} />}
@@ -86,7 +87,7 @@ export function PendingSection({ pending }: Pick<TopicReview, 'pending'>): React
                       />
                     </View>
                   }
-                  testID={`affects.pending.${predictor}`}
+                  testID={`affects.pending.${predictors[0]}`}
                 />
               );
             })}

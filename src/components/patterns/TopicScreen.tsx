@@ -22,7 +22,7 @@ const TOPIC_OPTIONS = TOPIC_IDS.map((value) => ({ value, label: TOPICS[value].la
 
 function TopicContent({ topic, report }: { topic: TopicId; report: PatternReport }): ReactNode {
   const router = useRouter();
-  const { isLogged, patterns, unlinkedIds, pending } = useMemo(
+  const { isLogged, patterns, unlinkedIds, pendingGroups } = useMemo(
     () => reviewTopic(topic, report),
     [topic, report],
   );
@@ -32,10 +32,10 @@ function TopicContent({ topic, report }: { topic: TopicId; report: PatternReport
       <EmptyState
         icon={DIMENSION_ICONS[dimension]}
         color={dimension}
-        title={`No ${topic} days to compare yet`}
+        title="Nothing to compare yet"
         message={`Log your ${topic} on good days and bad ones. Each day counts once it is over.`}
         action={{
-          label: `Log ${topic}`,
+          label: `Log your ${topic}`,
           onPress: () => router.push({ pathname: '/entry/new', params: { type: dimension } }),
         }}
         testID="affects.empty"
@@ -44,26 +44,27 @@ function TopicContent({ topic, report }: { topic: TopicId; report: PatternReport
   }
   return (
     <>
-      <Section title={patterns.length > 1 ? 'Linked, clearest first' : 'Linked'}>
-        {patterns.map((pattern) => (
-          <PatternCard
-            key={`${pattern.predictor} ${pattern.outcome}`}
-            pattern={pattern}
-            showsOverlaps
-          />
-        ))}
-        {patterns.length === 0 && (
-          <Card isHero>
-            <AppText variant="heading">{`Nothing is linked to your ${topic} yet`}</AppText>
-            <AppText color="textMuted">
-              Tessera checks again as you log. Most links need one to three months of days, with
-              your meals, drinks and activity logged too.
-            </AppText>
-          </Card>
-        )}
-      </Section>
+      {patterns.length > 0 ? (
+        <Section title={patterns.length > 1 ? 'Linked, clearest first' : 'Linked'}>
+          {patterns.map((pattern) => (
+            <PatternCard
+              key={`${pattern.predictor} ${pattern.outcome}`}
+              pattern={pattern}
+              showsOverlaps
+            />
+          ))}
+        </Section>
+      ) : (
+        <Card isHero>
+          <AppText variant="heading">{`Nothing is linked to your ${topic} yet`}</AppText>
+          <AppText color="textMuted">
+            Tessera checks again as you log. Most links need one to three months of days, with your
+            meals, drinks and activity logged too.
+          </AppText>
+        </Card>
+      )}
       <UnlinkedSection ids={unlinkedIds} />
-      <PendingSection pending={pending} />
+      <PendingSection groups={pendingGroups} />
     </>
   );
 }
@@ -76,7 +77,7 @@ interface TopicScreenProps {
 export function TopicScreen({ topic, onSelectTopic }: TopicScreenProps): ReactNode {
   const query = usePatterns();
   return (
-    <Screen header={<StackHeader title={`What affects my ${topic}`} />} testID="affects.screen">
+    <Screen header={<StackHeader title="What affects my…" />} testID="affects.screen">
       <SegmentedControl
         label="What affects my"
         options={TOPIC_OPTIONS}

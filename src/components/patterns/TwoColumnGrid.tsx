@@ -4,7 +4,7 @@ import { SPACING, useIsLargeText } from '../../theme';
 
 const GAP = SPACING.sm;
 
-/** Two equal columns, or one with large text. */
+/** Two equal columns, or one with large text. An odd last child takes a whole row. */
 export function TwoColumnGrid({ children }: PropsWithChildren): ReactNode {
   const width = useIsLargeText() ? '100%' : '50%';
   return (
@@ -18,5 +18,5 @@ export function TwoColumnGrid({ children }: PropsWithChildren): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2 },
-  cell: { padding: GAP / 2 },
+  cell: { flexGrow: 1, padding: GAP / 2 },
 });

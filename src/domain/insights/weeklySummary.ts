@@ -1,3 +1,4 @@
+import pluralize from 'pluralize';
 import type { Formatter } from '../format/formatter';
 import { formatMetricAverage } from '../metrics/formatMetric';
 import {
@@ -60,7 +61,7 @@ export function summarizeWeek(dailyValues: DailyValues, formatter: Formatter): W
 }
 
 export function describeWeeklyChange({ change, dayCount }: WeeklyMetric): string {
-  if (!change) return `${dayCount} of ${WEEK_DAY_COUNT} days`;
+  if (!change) return pluralize('day', dayCount, true);
   if (change.sign === 0) return 'No change';
   return `${change.sign > 0 ? 'Up' : 'Down'} ${change.sizeText}`;
 }

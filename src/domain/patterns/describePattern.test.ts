@@ -116,9 +116,14 @@ test('names foods that are eaten together in one headline', () => {
   expect(describeOverlaps(pattern)).toContain('cannot tell them apart');
 });
 
+test('shortens the headline of a whole recipe', () => {
+  const pattern: Pattern = { ...YOGURT, companions: ['food.granola', 'food.honey', 'food.fig'] };
+  expect(describePattern(pattern, FORMATTER).headline).toMatch(/yogurt, granola and 2 more$/);
+});
+
 test('names a link that the pattern explains', () => {
   const overlappingPairs = [{ predictor: 'food.banana', outcome: 'bloating', lagDays: 1 }] as const;
   expect(describeOverlaps({ ...YOGURT, overlappingPairs: [...overlappingPairs] })).toBe(
-    'Banana shows a similar link, which fades once yogurt is taken into account.',
+    'Banana is also linked, but that fades once yogurt is taken into account.',
   );
 });

@@ -31,12 +31,18 @@ export interface PatternText {
   summary: string;
 }
 
+/** A longer name is in the headline only: the labels also title narrow columns and buttons. */
+const MAX_NAME_LENGTH = 16;
+
 function getGroupLabels(pattern: Pattern, formatter: Formatter): [high: string, low: string] {
-  const { predictor, comparison } = pattern;
+  const { predictor, companions, comparison } = pattern;
   const { family, label, scale } = getMetric(predictor);
   if (family === 'phase') return [label, 'Other phases'];
   if (comparison.threshold === 0 && isNoneAtZero(predictor)) {
-    return [`With ${getInlineLabel(predictor)}`, `Without ${getInlineLabel(predictor)}`];
+    const name = getInlineLabel(predictor);
+    const subject =
+      (companions.length > 0 && 'them') || (name.length > MAX_NAME_LENGTH ? 'it' : name);
+    return [`With ${subject}`, `Without ${subject}`];
   }
   const threshold = formatMetricValue(predictor, comparison.threshold, formatter);
   if (scale.kind === 'timeOfDay') return [`After ${threshold}`, `By ${threshold}`];

@@ -72,9 +72,9 @@ export function describeOverlaps(pattern: Pattern): string | null {
     .map((pair) => pair.predictor)
     .filter((id) => ![predictor, outcome, ...companions].includes(id));
   if (otherPredictors.length > 0) {
-    const verb = new Set(otherPredictors).size > 1 ? 'show' : 'shows';
+    const verb = new Set(otherPredictors).size > 1 ? 'are' : 'is';
     sentences.push(
-      `${capitalizeLabel(joinInlineLabels(otherPredictors))} ${verb} a similar link, which fades once ${getInlineLabel(predictor)} is taken into account.`,
+      `${capitalizeLabel(joinInlineLabels(otherPredictors))} ${verb} also linked, but that fades once ${getInlineLabel(predictor)} is taken into account.`,
     );
   }
   const otherOutcomes = overlappingPairs

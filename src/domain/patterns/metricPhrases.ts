@@ -20,11 +20,14 @@ export function getInlineLabel(id: MetricId): string {
   return INLINE_LABELS[id] ?? (isAcronym ? label : label.charAt(0).toLowerCase() + label.slice(1));
 }
 
-/** "toast", "eggs and toast", or "eggs, toast and jam". */
-export function joinInlineLabels(ids: readonly MetricId[]): string {
+/** "toast", "egg, toast and jam" or, past maxPartCount, "egg, toast and 5 more". */
+export function joinInlineLabels(ids: readonly MetricId[], maxPartCount = Infinity): string {
   // A food and a trigger tag can have the same name.
   const labels = [...new Set(ids.map(getInlineLabel))];
-  const lastLabel = labels.pop() ?? '';
+  const lastLabel =
+    labels.length > maxPartCount
+      ? `${labels.splice(maxPartCount - 1).length} more`
+      : (labels.pop() ?? '');
   return labels.length > 0 ? `${labels.join(', ')} and ${lastLabel}` : lastLabel;
 }
 
@@ -58,6 +61,8 @@ export function isNoneAtZero(id: MetricId): boolean {
   return zeroOn !== undefined || dimension === 'gut';
 }
 
+const MAX_HEADLINE_NAME_COUNT = 3;
+
 /** Says when the outcome differs: "after high-caffeine days" or "the day after dairy". */
 export function describeCondition(
   { predictor, outcome, lagDays }: MetricPair,
@@ -65,7 +70,7 @@ export function describeCondition(
   threshold: number,
 ): string {
   const metric = getMetric(predictor);
-  const names = joinInlineLabels([predictor, ...companions]);
+  const names = joinInlineLabels([predictor, ...companions], MAX_HEADLINE_NAME_COUNT);
   if (metric.family === 'phase') return `in your ${names}`;
 
   const isWithOrWithout = threshold === 0 && isNoneAtZero(predictor);

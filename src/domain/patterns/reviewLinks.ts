@@ -1,7 +1,7 @@
 import type { Dimension } from '../dimensions';
 import { listMetricIds, type DailyValues } from '../metrics/dailyValues';
 import { FIXED_METRIC_IDS, getMetric, type MetricId } from '../metrics/metric';
-import { findShortfall, getProgress, type Shortfall } from './coverage';
+import { describeShortfall, findShortfall, getProgress, type Shortfall } from './coverage';
 import { listHypothesesByPredictor } from './hypotheses';
 import { isPairOf, listCoveredPairs, type Pattern } from './pattern';
 
@@ -34,14 +34,21 @@ export function listTopicPatterns(topicId: TopicId, patterns: readonly Pattern[]
   );
 }
 
-export interface TopicReview {
+/** Predictors of one dimension that lack the same days, as all foods do in the first month. */
+export interface PendingGroup {
+  dimension: Dimension;
+  predictors: MetricId[];
+  shortfall: Shortfall;
+}
+
+interface TopicReview {
   isLogged: boolean;
   /** Strongest first. */
   patterns: Pattern[];
   /** The predictors that have enough days and no pattern. */
   unlinkedIds: MetricId[];
   /** The predictors that need more days, the closest first. */
-  pending: { predictor: MetricId; shortfall: Shortfall }[];
+  pendingGroups: PendingGroup[];
 }
 
 /** Sorts everything that could affect a topic into linked, not linked, and too early to say. */
@@ -56,21 +63,29 @@ export function reviewTopic(
     .filter(({ outcome }) => outcomes.includes(outcome))
     .map(({ predictor }) => predictor);
   const unlinkedIds: MetricId[] = [];
-  const pending: TopicReview['pending'] = [];
+  const pendingGroups = new Map<string, PendingGroup>();
 
   for (const hypotheses of listHypothesesByPredictor(metricIds)) {
     const pairs = hypotheses.filter(({ outcome }) => outcomes.includes(outcome));
     const predictor = pairs[0]?.predictor;
     if (!predictor || linkedIds.includes(predictor)) continue;
     const shortfall = findShortfall(pairs, dailyValues);
-    if (shortfall) pending.push({ predictor, shortfall });
-    else unlinkedIds.push(predictor);
+    if (shortfall) {
+      const { dimension } = getMetric(predictor);
+      const key = `${dimension} ${describeShortfall(shortfall)}`;
+      const predictors = [...(pendingGroups.get(key)?.predictors ?? []), predictor];
+      pendingGroups.set(key, { dimension, predictors, shortfall });
+    } else {
+      unlinkedIds.push(predictor);
+    }
   }
   return {
     isLogged: outcomes.some((outcome) => metricIds.includes(outcome)),
     patterns: listTopicPatterns(topicId, patterns),
     unlinkedIds,
-    pending: pending.sort((a, b) => getProgress(b.shortfall) - getProgress(a.shortfall)),
+    pendingGroups: [...pendingGroups.values()].sort(
+      (a, b) => getProgress(b.shortfall) - getProgress(a.shortfall),
+    ),
   };
 }
 

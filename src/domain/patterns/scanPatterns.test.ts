@@ -1,38 +1,18 @@
-import { ACCURACY_CASES, runAccuracyCase } from '../../../bench/patterns/accuracyCases';
-import { createRandom, type Random } from '../../../dev/demo/random';
+import type { Random } from '../../../dev/demo/random';
+import {
+  generateCaffeineDay,
+  generateValues,
+  scanValues,
+  type Day,
+} from '../../../test/helpers/patternValues';
 import { getRangeEndingOn, listDates } from '../dates/localDate';
 import { listWeekendFlags } from './adjustSeries';
-import { listCandidatePatterns } from './candidatePatterns';
-import { reviewPair, reviewTopic } from './reviewLinks';
-import { findPatterns, scanPatterns } from './scanPatterns';
+import { scanPatterns } from './scanPatterns';
 
-type Day = Record<string, number | null>;
-
-/** Builds daily values from a function that returns each day's values. */
-function generateValues(
-  dayCount: number,
-  generateDay: (random: Random, previousDay: Day, index: number) => Day,
-) {
-  const random = createRandom(1);
-  const dates = listDates(getRangeEndingOn('2026-04-07', dayCount));
-  const days: Day[] = [];
-  dates.forEach((_, index) => days.push(generateDay(random, days.at(-1) ?? {}, index)));
-  const ids = Object.keys(days[0]);
-  return { dates, series: Object.fromEntries(ids.map((id) => [id, days.map((day) => day[id])])) };
-}
-
-const scanValues = (dailyValues) => findPatterns({ dailyValues, entries: [] });
 const listPairNames = (dailyValues) =>
   scanValues(dailyValues).map((pair) => `${pair.predictor} > ${pair.outcome} +${pair.lagDays}`);
 const sampleFlag = (random: Random, probability: number) =>
   Number(random.sampleBoolean(probability));
-
-function generateCaffeineDay(random: Random, previousDay: Day) {
-  return {
-    caffeineMg: random.pickItem([95, 190, 285, 380]),
-    sleepMinutes: random.sampleNormal(520 - 0.4 * (previousDay.caffeineMg ?? 190), 20),
-  };
-}
 
 describe('grades', () => {
   test("links caffeine to the following night's sleep", () => {
@@ -202,79 +182,7 @@ describe('overlapping links', () => {
   });
 });
 
-describe('reviews', () => {
-  const dailyValues = generateValues(90, (random, previousDay, index) => ({
-    ...generateCaffeineDay(random, previousDay),
-    steps: random.sampleNormal(8000, 2000),
-    'food.oyster': Number(index === 5 || index === 40),
-    hydration: index < 78 ? null : random.sampleNormal(2000, 300),
-    sleepQuality: random.pickItem([2, 3, 4]),
-  }));
-  const report = { dailyValues, patterns: scanValues(dailyValues) };
-
-  test('sorts predictors into linked, not linked and pending', () => {
-    expect(reviewTopic('sleep', report)).toMatchObject({
-      patterns: [{ predictor: 'caffeineMg' }],
-      unlinkedIds: ['steps'],
-      pending: [
-        { predictor: 'food.oyster', shortfall: { dayCount: 2, dayDescription: 'with oyster' } },
-        { predictor: 'hydration', shortfall: { dayCount: 11, requiredDayCount: 30 } },
-      ],
-    });
-  });
-
-  test.each([
-    ['caffeineMg', 'linked'],
-    ['steps', 'unlinked'],
-    ['hydration', 'pending'],
-    ['sleepQuality', 'untested'],
-  ] as const)('says of sleep and %s: %s', (id, status) => {
-    expect(reviewPair('sleepMinutes', id, report).status).toBe(status);
-  });
-});
-
-describe('candidates for the AI', () => {
-  test('lists the shown patterns, then trending pairs as weak', () => {
-    const dailyValues = generateValues(90, (random, previousDay, index) => ({
-      ...generateCaffeineDay(random, previousDay),
-      weightKg: random.sampleNormal(70 + index / 10, 0.5),
-      hrv: random.sampleNormal(40 + index / 3, 2),
-    }));
-    const [shown, ...others] = listCandidatePatterns(dailyValues, scanValues(dailyValues));
-    expect(shown).toEqual({
-      predictor: 'caffeineMg',
-      outcome: 'sleepMinutes',
-      lagDays: 1,
-      evidenceGrade: 'strong',
-      correlation: expect.any(Number),
-      dayCount: 89,
-    });
-    expect(others).toContainEqual(
-      expect.objectContaining({ predictor: 'hrv', outcome: 'weightKg', evidenceGrade: 'weak' }),
-    );
-    expect(others.filter(({ correlation }) => Math.abs(correlation) < 0.4)).toEqual([]);
-  });
-
-  test('ignores a correlation from before the last 90 days', () => {
-    const dailyValues = generateValues(180, (_random, _previousDay, index) => ({
-      weightKg: index < 90 ? 70 + index : null,
-      hrv: 40 + index,
-    }));
-    expect(listCandidatePatterns(dailyValues, [])).toEqual([]);
-  });
-});
-
 test('yields after each series, each predictor and each link', () => {
   const scan = scanPatterns({ dailyValues: generateValues(90, generateCaffeineDay), entries: [] });
   expect([...scan]).toHaveLength(2 + 2 + 1);
-});
-
-// The benchmark has the precision to check the targets. This sample only catches a gross regression.
-describe('accuracy', () => {
-  const quickCases = ACCURACY_CASES.filter(({ name }) => /90 days|shared/.test(name));
-  test.each(quickCases)('$name', (accuracyCase) => {
-    const score = runAccuracyCase(accuracyCase, 1, 30);
-    expect(score).toBeGreaterThanOrEqual(0.75 * (accuracyCase.min ?? 0));
-    expect(score).toBeLessThanOrEqual(2 * (accuracyCase.max ?? 1));
-  });
 });

@@ -69,6 +69,8 @@ export function computeZScore(
   return (6 / skewness) * (Math.cbrt(1 + (skewness * zScore) / 2) - 1) + skewness / 6;
 }
 
+/** On fewer days, an unexpected link that passes is mostly a false one. */
+const MIN_EXPLORATORY_DAY_COUNT = 21;
 /** A weaker link is not worth the user's attention, however certain it is. */
 const MIN_CORRELATION = 0.2;
 
@@ -103,6 +105,8 @@ export function weighEvidence(
   if (Math.abs(residual.correlation) < MIN_CORRELATION) return null;
   const sign = Math.sign(residual.correlation);
   const family = sign > 0 ? hypothesis.positiveFamily : hypothesis.negativeFamily;
+  const isExploratory = family === 'food' || family === 'other';
+  if (isExploratory && residual.dayCount < MIN_EXPLORATORY_DAY_COUNT) return null;
   const zScore = computeZScore(residual, predictor, outcome);
   const margin = zScore - thresholds[family];
 

@@ -47,6 +47,17 @@ describe('grades', () => {
     expect(scanValues(generateValues(10, generateCaffeineDay))).toEqual([]);
   });
 
+  test.each([
+    [20, 0],
+    [21, 1],
+  ])('finds an unexpected link on %d days %d times', (dayCount, patternCount) => {
+    const dailyValues = generateValues(dayCount, (random) => {
+      const hydration = random.sampleNormal(2000, 400);
+      return { hydration, energy: random.sampleNormal(hydration / 600, 0.1) };
+    });
+    expect(scanValues(dailyValues)).toHaveLength(patternCount);
+  });
+
   test('makes no pattern of two coinciding days', () => {
     const dailyValues = generateValues(90, (_random, _previousDay, index) => ({
       'trigger.spicy': Number(index === 20 || index === 60),

@@ -9,6 +9,7 @@ import type { Services } from '../src/usecases/services';
 import { FakeHealthHub } from '../test/FakeHealthHub';
 import { createFakeAiClient, FAKE_AI_PROVIDER, type FakeAiClient } from './FakeAiClient';
 import { AdjustableClock } from './fakes/AdjustableClock';
+import { FakeBackGesture } from './fakes/FakeBackGesture';
 import { createFakeCamera, type FakeCamera } from './fakes/FakeCamera';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { FakeDeviceLock } from './fakes/FakeDeviceLock';
@@ -39,6 +40,7 @@ export interface DevServices extends Services {
   secretStore: FakeSecretStore;
   speechRecognizer: FakeSpeechRecognizer;
   camera: FakeCamera;
+  backGesture: FakeBackGesture;
 }
 
 export function createDevServices(): DevServices {
@@ -66,5 +68,6 @@ export function createDevServices(): DevServices {
     speechRecognizer: new FakeSpeechRecognizer(350),
     // A browser capture is not a file, so there is nothing to delete.
     camera: createFakeCamera(createExpoCamera(() => undefined)),
+    backGesture: new FakeBackGesture(),
   };
 }

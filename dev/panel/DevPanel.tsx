@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { AppText, Chip, ListGroup, Section } from '../../src/components/ui';
+import { AppText, Chip, ChipRow, ListGroup, Section } from '../../src/components/ui';
 import { useInvalidateLog } from '../../src/hooks/useLogQuery';
 import { SPACING } from '../../src/theme';
 import type { DevServices } from '../createDevServices';
@@ -38,7 +38,14 @@ export function DevPanel({ services, onLogReplaced }: DevPanelProps): ReactNode 
           options={SQL_FAULTS}
           testID="dev.sqlFault"
         />
-        <Chip label="Read the log again" onPress={invalidateLog} testID="dev.invalidate" />
+        <ChipRow>
+          <Chip label="Read the log again" onPress={invalidateLog} testID="dev.invalidate" />
+          <Chip
+            label="Back gesture"
+            onPress={services.backGesture.performGesture}
+            testID="dev.back"
+          />
+        </ChipRow>
       </Section>
       <HealthSection services={services} />
       <AiSection services={services} />

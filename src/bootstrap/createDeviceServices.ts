@@ -3,6 +3,7 @@ import { createDatabase } from '../db/database';
 import { createStore } from '../domain/createStore';
 import { readBundledAiProvider } from '../services/ai/bundledAiProvider';
 import { createHttpAiClient } from '../services/ai/httpAiClient';
+import { deviceBackGesture } from '../services/backGesture';
 import { deviceCamera } from '../services/camera/deviceCamera';
 import { createDeviceDateTimePicker } from '../services/dateTimePicker';
 import { androidDeviceLock } from '../services/deviceLock';
@@ -37,5 +38,6 @@ export function createDeviceServices(): Services {
     secretStore: deviceSecretStore,
     speechRecognizer: createDeviceSpeechRecognizer(coreServices.locale.languageTag),
     camera: deviceCamera,
+    backGesture: deviceBackGesture,
   };
 }

@@ -3,6 +3,7 @@ import type { AiProvider } from '../domain/ai/aiProvider';
 import type { ReadonlyStore } from '../domain/createStore';
 import type { DeviceLocale } from '../domain/locale';
 import type { AiClient } from '../services/ai/aiClient';
+import type { BackGesture } from '../services/backGesture';
 import type { Camera } from '../services/camera/camera';
 import type { Clock } from '../services/clock';
 import type { DateTimePicker } from '../services/dateTimePicker';
@@ -47,4 +48,5 @@ export interface Services {
   secretStore: SecretStore;
   speechRecognizer: SpeechRecognizer;
   camera: Camera;
+  backGesture: BackGesture;
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Database as SqlJsConnection } from 'sql.js';
 import { createFakeAiClient, FAKE_AI_PROVIDER, type FakeAiClient } from '../../dev/FakeAiClient';
+import { FakeBackGesture } from '../../dev/fakes/FakeBackGesture';
 import { createFakeCamera, type FakeCamera } from '../../dev/fakes/FakeCamera';
 import { FakeDateTimePicker } from '../../dev/fakes/FakeDateTimePicker';
 import { FakeDeviceLock } from '../../dev/fakes/FakeDeviceLock';
@@ -49,6 +50,7 @@ export interface TestServices extends Services {
   secretStore: FakeSecretStore;
   speechRecognizer: FakeSpeechRecognizer;
   camera: FakeCamera;
+  backGesture: FakeBackGesture;
 }
 
 export interface TestServicesOptions {
@@ -100,5 +102,6 @@ export async function createTestServices(options: TestServicesOptions = {}): Pro
     secretStore: new FakeSecretStore(),
     speechRecognizer: new FakeSpeechRecognizer(),
     camera: createFakeCamera(),
+    backGesture: new FakeBackGesture(),
   };
 }

@@ -45,6 +45,7 @@ test('health connected', async ({ page }) => {
   await page.getByTestId('dialog.dismiss').click();
   await pressDevControls(page, 'dev.hub.fault.quota');
   await page.getByTestId('health.syncNow').click();
+  await page.getByText(/limiting reads/).waitFor();
   await captureState(page, 'health-failed', page.getByTestId('health.status'));
 });
 

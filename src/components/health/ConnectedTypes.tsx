@@ -5,6 +5,7 @@ import { HEALTH_TYPE_LABELS, type HealthType } from '../../domain/health/healthT
 import { useAccessMutation, useHubLinks } from '../../hooks/health/useHealthAccess';
 import { useTypeSummaries } from '../../hooks/health/useImports';
 import { useEnabledTypes, useSyncStatus } from '../../hooks/health/useSyncStatus';
+import { useSetting } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
 import { disableHealthTypes, enableHealthTypes } from '../../usecases/health/healthAccess';
 import { Dialog } from '../ui';
@@ -16,6 +17,7 @@ export function ConnectedTypes({ activeTypes }: { activeTypes: HealthType[] }): 
   const today = useToday();
   const enabledTypes = useEnabledTypes();
   const { progress, lastResult } = useSyncStatus();
+  const isFirstSync = useSetting('lastSyncAt') === null;
   const { data: summaries } = useTypeSummaries();
   const { openHubSettings } = useHubLinks();
   const enableMutation = useAccessMutation(enableHealthTypes);
@@ -25,10 +27,10 @@ export function ConnectedTypes({ activeTypes }: { activeTypes: HealthType[] }): 
 
   const describeType = (type: HealthType): string | undefined => {
     if (!enabledTypes.includes(type)) return 'Off';
-    if (!activeTypes.includes(type)) return 'Not allowed in Health Connect';
+    if (!activeTypes.includes(type)) return 'Needs permission';
     if (failedTypes.includes(type)) return "Didn't sync last time";
     const summary = summaries?.get(type);
-    if (progress && !summary?.latestCopy) return 'Checking…';
+    if (progress && isFirstSync && !summary?.latestCopy) return 'Checking…';
     return summary && describeTypeSummary(summary, today, formatter);
   };
   const toggleType = (type: HealthType, isOn: boolean): void => {

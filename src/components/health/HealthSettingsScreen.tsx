@@ -54,7 +54,7 @@ export function HealthSettingsScreen(): ReactNode {
             screenName="hidden"
             icon="eye-off-outline"
             title="Hidden entries"
-            subtitle="Imports that you left out of your log"
+            subtitle="Imports that you left out"
           />
           {isAvailable && (
             <ListRow

@@ -20,7 +20,7 @@ export function HealthStatusBanner(): ReactNode {
       <Banner
         icon="watch-outline"
         title="Health Connect access is off"
-        message="Sleep, steps and vitals from your wearable aren't coming in. Logging by hand still works."
+        message="Your wearable's data isn't coming in. You can still log by hand."
         actions={[{ label: 'Allow access', onPress: () => router.navigate('/settings/health') }]}
         onDismiss={() => void updateSettings({ isHealthBannerDismissed: true })}
         testID="today.healthBanner"

@@ -3,7 +3,8 @@ import { addDays } from '../../domain/dates/localDate';
 import { useAccessMutation, useHubLinks } from '../../hooks/health/useHealthAccess';
 import { useToday } from '../../hooks/useToday';
 import { requestOlderHistory } from '../../usecases/health/requestOlderHistory';
-import { Dialog, ListRow, SegmentedControl } from '../ui';
+import { ChoiceTiles } from '../forms/fields/ChoiceTiles';
+import { Dialog, ListRow } from '../ui';
 
 /** Each value is a number of days. */
 const RANGE_OPTIONS = [
@@ -58,18 +59,20 @@ export function OlderHistoryRow({ onStart }: { onStart: () => void }): ReactNode
         ]}
         onDismiss={closeDialog}
       >
-        <SegmentedControl
+        <ChoiceTiles
           label="How far back"
           options={RANGE_OPTIONS}
           value={dayCount}
           onChange={setDayCount}
+          color="accent"
+          minTileWidth={72}
           testID="health.history.days"
         />
       </Dialog>
       <Dialog
         isVisible={openDialog === 'nothingOlder'}
         title="Nothing older was shared"
-        message="Either Health Connect holds no older data, or Tessera may not read it. Look for “Access past data” under Tessera's additional access."
+        message="Either there is no older data, or access to it is off. In Health Connect, open Tessera's permissions and turn on “Access past data”."
         actions={[{ label: 'Open Health Connect', onPress: openSettingsAndClose }]}
         dismissLabel="Close"
         onDismiss={closeDialog}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { describeSyncProblem } from '../../hooks/health/describeSync';
 import { useSyncStatus } from '../../hooks/health/useSyncStatus';
+import { SPACING } from '../../theme';
 import { syncHealthData } from '../../usecases/health/syncHealthData';
 import { AppText, Button, Card, IconTile, Row } from '../ui';
 import { SyncProgressBar } from './SyncProgressBar';
@@ -52,5 +53,5 @@ export function SyncStatusCard(): ReactNode {
 const styles = StyleSheet.create({
   text: { flex: 1 },
   // As tall as the button that it replaces, so that the rows below do not move.
-  progress: { minHeight: 56, justifyContent: 'center', gap: 8 },
+  progress: { minHeight: 56, justifyContent: 'center', gap: SPACING.sm },
 });

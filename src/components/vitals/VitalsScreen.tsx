@@ -38,7 +38,7 @@ function NoVitals(): ReactNode {
         icon="pulse"
         color="vitals"
         title="No vitals on this day"
-        message="Heart, oxygen and glucose readings come from your wearable. Water and temperature you can add below."
+        message="Heart, oxygen and glucose readings come from your wearable. You can add water and temperature yourself."
         action={{
           label: isConnected ? 'Check Health Connect' : 'Connect a wearable',
           onPress: () => router.navigate('/settings/health'),

@@ -72,7 +72,7 @@ export class CopyReconciler {
       removedCopyIds: removedCopies.map(({ id }) => id),
       orphanedEntries: removedCopies
         .filter(isEntry)
-        .filter((entry) => hasAnnotation(entry))
+        .filter(hasAnnotation)
         .filter((entry) => !this.copiesByFingerprint.has(getFingerprint(entry))),
       changedLinks: [...this.linksByRecordId.values()].filter((link) => !storedLinks.has(link)),
       unlinkedRecordIds: this.storedLinks

@@ -37,7 +37,7 @@ export function describeTypeSummary(
     implausible > 0 && formatCount(implausible, 'implausible record'),
     unreadable > 0 && formatCount(unreadable, 'unreadable day'),
   ]);
-  if (!latestCopy) return skippedText || 'No app has shared this yet';
+  if (!latestCopy) return skippedText || 'No app has shared this';
   const latestText = joinSummaryParts([
     getSourceAppName(latestCopy.dataOrigin),
     formatCopyTime(latestCopy, today, formatter),

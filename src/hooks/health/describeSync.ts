@@ -20,5 +20,6 @@ export function describeSyncProblem(result: SyncResult | null): string | null {
 
 export function describeSyncProgress({ type, isHistory }: SyncProgress): string {
   if (type === null) return 'Checking for new data…';
-  return `${isHistory ? 'Older history' : 'Reading'}: ${HEALTH_TYPE_LABELS[type].toLowerCase()}…`;
+  const typeLabel = HEALTH_TYPE_LABELS[type].toLowerCase();
+  return isHistory ? `Older history: ${typeLabel}…` : `Reading ${typeLabel}…`;
 }

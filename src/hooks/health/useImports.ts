@@ -13,15 +13,9 @@ import { useUndoableWrite, type RunWrite } from '../useUndoableWrite';
 
 /** Skipped records do not change the log, so the summaries are also read after each sync. */
 export function useTypeSummaries(): UseQueryResult<Map<HealthType, TypeSummary>> {
-  const isSyncing = useStoreValue(useServices().syncRunner.progress) !== null;
-  return useLogQuery(
-    ['healthTypeSummaries', isSyncing, useSetting('lastSyncAt')],
-    loadTypeSummaries,
-    {
-      placeholderData: keepPreviousData,
-      gcTime: 0,
-    },
-  );
+  const lastResult = useStoreValue(useServices().syncRunner.lastResult);
+  const key = ['healthTypeSummaries', lastResult, useSetting('lastSyncAt')];
+  return useLogQuery(key, loadTypeSummaries, { placeholderData: keepPreviousData, gcTime: 0 });
 }
 
 export function useHiddenEntries(): UseQueryResult<Entry[]> {

@@ -30,6 +30,7 @@ async function readStepTotal(
     if (count === 0) return null;
     if (!isPlausibleVitalValue('steps', count)) return 'implausible';
     const id = getStepsId(day.localDate);
+    // Origins have no order. The phone's own counter, `android`, sorts before any wearable's app.
     const dataOrigin = [...dataOrigins].sort().at(-1) ?? null;
     const origin = { source: 'import', externalId: id, dataOrigin } as const;
     return createVitalSample({ ...origin, metric: 'steps', value: count, time: midnight }, id, now);

@@ -34,6 +34,14 @@ describe('day detail', () => {
     expect(screen.getAllByTestId('entry.row.substance')).toHaveLength(2);
   });
 
+  test('counts the recent days with bloating', async () => {
+    const checks = [2, 0, 1].map((bloating, index) =>
+      buildEntry('gut', `2026-04-0${6 + index} 08:00`, { bloating }),
+    );
+    await renderAppWithEntries(checks, {}, '/metric/gut');
+    expect(screen.getByTestId('dayDetail.hero')).toHaveTextContent(/Bloating2 of 3 days/);
+  });
+
   test('steps to an empty day and adds an entry to it', async () => {
     await renderAppWithEntries([buildEntry('mood', '2026-04-08 08:00')], {}, '/metric/mood');
     await pressByTestId('dayDetail.previousDay');

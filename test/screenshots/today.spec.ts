@@ -20,6 +20,7 @@ test('Today on a past day', async ({ page }) => {
   await openApp(page, 'demo');
   await page.getByTestId('today.calendar').click();
   await answerPicker(page, '2026-03-18');
+  await page.getByText('How did you feel?').waitFor();
   await captureState(page, 'today-past');
 });
 

@@ -5,6 +5,7 @@ import { DIMENSION_LABELS } from '../../domain/dimensions';
 import { filterEntriesByType } from '../../domain/entries/entry';
 import type { DetailType } from '../../domain/today/dayDetail';
 import { useDaySummary } from '../../hooks/useDaySummary';
+import { ADD_LABELS } from '../today/addLabels';
 import { Button, QueryContent, Screen, StackHeader } from '../ui';
 import { DayStepper } from './DayStepper';
 import { DetailHero } from './DetailHero';
@@ -22,11 +23,11 @@ interface DayDetailScreenProps {
 export function DayDetailScreen({ type, date, onSelectDate }: DayDetailScreenProps): ReactNode {
   const router = useRouter();
   const query = useDaySummary(date, 'detail');
-  const { singular, plural } = DIMENSION_LABELS[type];
+  const { plural } = DIMENSION_LABELS[type];
   const addButton = (
     <Button
       icon="add"
-      label={`Add ${singular.toLowerCase()}`}
+      label={ADD_LABELS[type]}
       onPress={() => router.push({ pathname: '/entry/new', params: { type, date } })}
       testID="dayDetail.add"
     />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { DIMENSION_LABELS, type Dimension } from '../../domain/dimensions';
 import { DIMENSION_ICONS, RADIUS, SPACING, useStyles, type Colors } from '../../theme';
 import { AppText, Icon, IconButton, Touchable } from '../ui';
+import { ADD_LABELS } from './addLabels';
 
 const ADD_BUTTON_SIZE = 30;
 
@@ -21,7 +22,7 @@ interface TileFrameProps {
 export function TileFrame(props: TileFrameProps): ReactNode {
   const { dimension, spokenContent, isCompact, onOpen, onAdd, children } = props;
   const styles = useStyles(createStyles);
-  const { singular, plural } = DIMENSION_LABELS[dimension];
+  const { plural } = DIMENSION_LABELS[dimension];
   return (
     <View style={styles.frame}>
       <Touchable
@@ -39,7 +40,7 @@ export function TileFrame(props: TileFrameProps): ReactNode {
       <View style={[styles.addButton, isCompact && styles.compactAddButton]}>
         <IconButton
           icon="add"
-          label={`Add ${singular.toLowerCase()}`}
+          label={ADD_LABELS[dimension]}
           fill="surfaceRaised"
           size={ADD_BUTTON_SIZE}
           onPress={onAdd}

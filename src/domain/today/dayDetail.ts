@@ -68,6 +68,16 @@ function listMetricStats(ids: MetricId[], day: DaySummary, formatter: Formatter)
   });
 }
 
+/** Counts the days with each symptom among those of the last seven on which it was rated. */
+function listSymptomStats({ recentValues }: DaySummary): Stat[] {
+  return (['bloating', 'gutPain'] as const).flatMap((id) => {
+    const ratings = getSeries(recentValues, id).filter((rating) => rating !== null);
+    if (ratings.length < MIN_AVERAGED_DAY_COUNT) return [];
+    const amount = String(ratings.filter((rating) => rating > 0).length);
+    return { label: getMetric(id).label, text: { amount, unit: `of ${ratings.length} days` } };
+  });
+}
+
 function listWeekStats(id: MetricId, day: DaySummary, formatter: Formatter): Stat[] {
   const statistics = summarizeSeries(getSeries(day.recentValues, id));
   if (!statistics || statistics.dayCount < MIN_AVERAGED_DAY_COUNT) return [];
@@ -86,7 +96,7 @@ export function listDayStats(
   formatter: Formatter,
 ): Stat[] {
   if (type === 'meal') return listEatingStats(day, formatter);
-  if (type === 'gut') return listMetricStats(['bloating', 'gutPain'], day, formatter);
+  if (type === 'gut') return listSymptomStats(day);
   const substanceIds = type === 'substance' ? listSubstanceMetricIds(day) : [];
   if (substanceIds.length > 1) return listMetricStats(substanceIds, day, formatter);
   return headlineId ? listWeekStats(headlineId, day, formatter) : [];

@@ -27,6 +27,11 @@ async function navigateTo(path: string) {
   await flushPendingWork();
 }
 
+async function pullToRefresh() {
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await flushPendingWork();
+}
+
 async function renderWithRecords(records, path: string) {
   const services = await createConnectedServices();
   services.healthHub.upsertRecords(records);
@@ -70,7 +75,7 @@ test.each(['unavailable', 'updateRequired'])(
 describe('a sync runs', () => {
   test.each([
     ['on resume', () => changeAppState('active')],
-    ['on pull-to-refresh', () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh')],
+    ['on pull-to-refresh', pullToRefresh],
   ])('%s', async (_, startSync) => {
     const services = await renderWithRecords([], '/');
     services.healthHub.upsertRecords([NIGHT]);

@@ -121,6 +121,8 @@ export async function storeReconcileResult(
   } else {
     await deleteVitalSamples(transaction, removedCopyIds);
     const samples = changedCopies.filter((copy): copy is VitalSample => !isEntry(copy));
+    // Hub ids are random. In id order, each page of the id indexes is loaded at most once.
+    samples.sort((first, second) => (first.id < second.id ? -1 : 1));
     await upsertVitalSamples(transaction, samples);
   }
   await transaction.delete(recordLinks).where(isInList(recordLinks.recordId, unlinkedRecordIds));

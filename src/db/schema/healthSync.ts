@@ -8,7 +8,7 @@ export const syncStates = sqliteTable('sync_states', {
   type: text('type', { enum: HEALTH_TYPES }).primaryKey(),
   changesToken: text('changes_token').notNull(),
   syncedDate: text('synced_date').notNull(),
-  firstSyncDate: text('first_sync_date').notNull(),
+  firstSyncAt: text('first_sync_at').notNull(),
   unreadStartDate: text('unread_start_date'),
   unreadEndDate: text('unread_end_date'),
 });

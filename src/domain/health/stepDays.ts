@@ -3,8 +3,10 @@ import {
   getLocalDate,
   resolveWallClockTime,
   type GetOffsetMinutes,
+  type Instant,
   type ZonedTime,
 } from '../dates/zonedTime';
+import type { VitalSample } from '../vitals/vitalSample';
 import { getLastTime, resolveHubTime, type HubRecord, type TimeWindow } from './hubRecord';
 import { getRangeWindow } from './syncState';
 
@@ -54,4 +56,18 @@ export function resolveStepDay(
     midnight: resolveWallClockTime(localDate, 0, getOffsetMinutes),
     window: getRangeWindow(range, getOffsetMinutes),
   };
+}
+
+/**
+ * A stored total that predates this phone's first sync came from a backup. It is never lowered,
+ * because this phone's hub may hold only part of that day.
+ */
+export function shouldStoreTotal(
+  total: VitalSample,
+  storedTotal: VitalSample | undefined,
+  firstSyncAt: Instant,
+): boolean {
+  if (!storedTotal) return true;
+  const isRestored = storedTotal.updatedAt < firstSyncAt;
+  return isRestored ? total.value > storedTotal.value : total.value !== storedTotal.value;
 }

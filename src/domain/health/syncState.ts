@@ -1,5 +1,11 @@
 import { addDays, type DateRange, type LocalDate } from '../dates/localDate';
-import { resolveWallClockTime, type GetOffsetMinutes } from '../dates/zonedTime';
+import {
+  getLocalDate,
+  resolveWallClockTime,
+  type GetOffsetMinutes,
+  type Instant,
+  type ZonedTime,
+} from '../dates/zonedTime';
 import type { HealthType } from './healthTypes';
 import type { TimeWindow } from './hubRecord';
 
@@ -11,7 +17,7 @@ const CHUNK_DAY_COUNT = 92;
 export interface SyncState {
   type: HealthType;
   changesToken: string;
-  firstSyncDate: LocalDate;
+  firstSyncAt: Instant;
   /** Every change up to this date is applied, or is covered by the unread range. */
   syncedDate: LocalDate;
   /** The dates that remain to be read. A null start means none, and a null end means today. */
@@ -19,17 +25,14 @@ export interface SyncState {
   unreadEndDate: LocalDate | null;
 }
 
-export function createSyncState(
-  type: HealthType,
-  changesToken: string,
-  today: LocalDate,
-): SyncState {
+export function createSyncState(type: HealthType, changesToken: string, now: ZonedTime): SyncState {
+  const today = getLocalDate(now);
   // The hub filters by start time, and the first day's sleep starts on the evening before.
   const unreadStartDate = addDays(today, (type === 'sleep' ? 0 : 1) - RECENT_DAY_COUNT);
   return {
     type,
     changesToken,
-    firstSyncDate: today,
+    firstSyncAt: now.instant,
     syncedDate: today,
     unreadStartDate,
     unreadEndDate: null,

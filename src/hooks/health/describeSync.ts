@@ -4,7 +4,7 @@ import type { SyncFailure, SyncProgress, SyncResult } from '../../usecases/healt
 export const INSTALL_MESSAGE = 'Install or update Health Connect to import wearable data';
 
 export const SYNC_FAILURE_MESSAGES: Record<SyncFailure, string> = {
-  quota: 'Health Connect is limiting reads for now. Try again in 15 minutes.',
+  quota: 'Health Connect is limiting reads for now. Try again later.',
   permission: 'Health Connect stopped sharing. Keep Tessera open and try again.',
   read: "Couldn't read from Health Connect. Try again.",
   storageFull: "Your phone's storage is full. Free some space and try again.",

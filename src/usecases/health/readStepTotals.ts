@@ -1,15 +1,19 @@
 import { replaceSkippedRecords, type SkippedRecord } from '../../db/queries/syncStates';
 import { listVitalSamples, upsertVitalSamples } from '../../db/queries/vitalSamples';
 import type { DateRange } from '../../domain/dates/localDate';
-import { getFingerprint } from '../../domain/health/importedCopy';
-import { getStepsId, resolveStepDay, type StepDay } from '../../domain/health/stepDays';
+import {
+  getStepsId,
+  resolveStepDay,
+  shouldStoreTotal,
+  type StepDay,
+} from '../../domain/health/stepDays';
 import {
   createVitalSample,
   isPlausibleVitalValue,
   type VitalSample,
 } from '../../domain/vitals/vitalSample';
 import { hasHubErrorReason } from '../../services/healthHub/healthHub';
-import { callHub, type SyncContext, type WritePage } from './syncContext';
+import { callHub, loadSyncState, type SyncContext, type WritePage } from './syncContext';
 
 export function listStoredSteps(context: SyncContext, range: DateRange): Promise<VitalSample[]> {
   return context.database.runTransaction((transaction) =>
@@ -50,7 +54,8 @@ export async function readStepTotals(
   const range = { startDate: dates[0] ?? '', endDate: dates.at(-1) ?? '' };
   const storedSamples = await listStoredSteps(context, range);
   for (const sample of storedSamples) offsetsByDate.set(sample.localDate, sample.offsetMinutes);
-  const storedFingerprints = new Set(storedSamples.map(getFingerprint));
+  const storedSamplesById = new Map(storedSamples.map((sample) => [sample.id, sample]));
+  const firstSyncAt = (await loadSyncState(context))?.firstSyncAt ?? '';
 
   const changedSamples: VitalSample[] = [];
   const skippedDays: SkippedRecord[] = [];
@@ -59,7 +64,7 @@ export async function readStepTotals(
     const total = await readStepTotal(context, { localDate, offsetMinutes });
     if (typeof total === 'string') {
       skippedDays.push({ id: getStepsId(localDate), type: 'steps', reason: total });
-    } else if (total && !storedFingerprints.has(getFingerprint(total))) {
+    } else if (total && shouldStoreTotal(total, storedSamplesById.get(total.id), firstSyncAt)) {
       changedSamples.push(total);
     }
   }

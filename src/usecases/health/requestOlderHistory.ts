@@ -1,5 +1,6 @@
 import { listSyncStates, upsertSyncStates } from '../../db/queries/syncStates';
 import { addDays, type DateRange, type LocalDate } from '../../domain/dates/localDate';
+import { createZonedTime, getLocalDate } from '../../domain/dates/zonedTime';
 import { listEnabledTypes } from '../../domain/health/healthTypes';
 import { getRangeWindow, markUnreadSince, RECENT_DAY_COUNT } from '../../domain/health/syncState';
 import { hasHubErrorReason } from '../../services/healthHub/healthHub';
@@ -28,11 +29,14 @@ export async function requestOlderHistory(
   services: SyncServices,
   startDate: LocalDate,
 ): Promise<boolean> {
-  const { database, healthHub, jobRunner } = services;
+  const { database, healthHub, jobRunner, clock } = services;
   await healthHub.requestHistoryAccess();
   const states = await database.runTransaction(listSyncStates);
-  const [firstSyncDate] = states.map((state) => state.firstSyncDate).sort();
-  if (firstSyncDate === undefined) return false;
+  const [firstSyncAt] = states.map((state) => state.firstSyncAt).sort();
+  if (firstSyncAt === undefined) return false;
+  const firstSyncDate = getLocalDate(
+    createZonedTime(Date.parse(firstSyncAt), clock.getOffsetMinutes),
+  );
   const endDate = addDays(firstSyncDate, -RECENT_DAY_COUNT - 1);
   if (startDate <= endDate && !(await hasRecords(services, { startDate, endDate }))) return false;
 

@@ -115,6 +115,7 @@ describe('after a restore on a new phone', () => {
   async function restoreOnNewPhone() {
     const backup = await syncBatches(await createConnectedServices(), RECORDS);
     const services = await createConnectedServices();
+    services.clock.setNow('2026-04-08 20:00');
     await storeEntries(services, backup.filter(isEntry));
     await storeVitalSamples(
       services,
@@ -127,6 +128,7 @@ describe('after a restore on a new phone', () => {
     ['is empty', []],
     ['has the same ids', RECORDS],
     ['has new ids', RENAMED_RECORDS],
+    ['has only some steps of a day', [buildHubRecord('steps', '2026-04-07 20:00', { value: 90 })]],
   ])('a hub that %s changes nothing', async (_, records) => {
     const { services, backup } = await restoreOnNewPhone();
 

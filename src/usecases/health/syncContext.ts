@@ -1,6 +1,8 @@
 import type { Transaction } from '../../db/database';
+import { listSyncStates } from '../../db/queries/syncStates';
 import type { HealthType } from '../../domain/health/healthTypes';
 import type { HubRecord, TimeWindow } from '../../domain/health/hubRecord';
+import type { SyncState } from '../../domain/health/syncState';
 import type { RecordPage } from '../../services/healthHub/healthHub';
 import type { Services } from '../services';
 
@@ -20,6 +22,13 @@ export interface HubPage {
 
 /** Writes a page that is already read from the hub. */
 export type WritePage = (transaction: Transaction) => Promise<void>;
+
+export async function loadSyncState({
+  database,
+  type,
+}: SyncContext): Promise<SyncState | undefined> {
+  return (await database.runTransaction(listSyncStates)).find((state) => state.type === type);
+}
 
 /** Starts a hub call, unless the signal is aborted, and rejects as soon as it aborts. */
 export function callHub<Result>(

@@ -1,4 +1,4 @@
-import { listSyncStates, upsertSyncStates } from '../../db/queries/syncStates';
+import { upsertSyncStates } from '../../db/queries/syncStates';
 import { countDaysBetween } from '../../domain/dates/localDate';
 import { getLocalDate } from '../../domain/dates/zonedTime';
 import {
@@ -9,11 +9,7 @@ import {
 } from '../../domain/health/syncState';
 import { importChanges } from './importChanges';
 import { importDates } from './importDates';
-import { callHub, type SyncContext } from './syncContext';
-
-async function findSyncState({ database, type }: SyncContext): Promise<SyncState | undefined> {
-  return (await database.runTransaction(listSyncStates)).find((state) => state.type === type);
-}
+import { callHub, loadSyncState, type SyncContext } from './syncContext';
 
 function storeSyncState({ database }: SyncContext, state: SyncState): Promise<void> {
   return database.runTransaction((transaction) => upsertSyncStates(transaction, [state]));
@@ -23,7 +19,7 @@ function storeSyncState({ database }: SyncContext, state: SyncState): Promise<vo
 async function startFirstSync(context: SyncContext): Promise<SyncState> {
   const { healthHub, clock, type, signal } = context;
   const changesToken = await callHub(signal, () => healthHub.createChangesToken(type));
-  const state = createSyncState(type, changesToken, getLocalDate(clock.getNow()));
+  const state = createSyncState(type, changesToken, clock.getNow());
   await storeSyncState(context, state);
   return state;
 }
@@ -38,7 +34,7 @@ async function importNextChunk(context: SyncContext, state: SyncState): Promise<
 
 /** Imports the type's changes and the newest chunk of its unread dates. */
 export async function syncRecentRecords(context: SyncContext): Promise<void> {
-  const storedState = await findSyncState(context);
+  const storedState = await loadSyncState(context);
   const state = await (storedState ? importChanges(context, storedState) : startFirstSync(context));
   await importNextChunk(context, state);
 }
@@ -53,7 +49,7 @@ export async function syncOlderRecords(
     const range = getUnreadRange(state, today);
     return range ? countDaysBetween(range.startDate, range.endDate) + 1 : 0;
   };
-  let state = await findSyncState(context);
+  let state = await loadSyncState(context);
   if (!state) return;
   const totalDayCount = countUnreadDays(state);
   while (state.unreadStartDate !== null) {

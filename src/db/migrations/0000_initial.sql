@@ -163,7 +163,7 @@ CREATE TABLE `sync_states` (
 	`type` text PRIMARY KEY NOT NULL,
 	`changes_token` text NOT NULL,
 	`synced_date` text NOT NULL,
-	`first_sync_date` text NOT NULL,
+	`first_sync_at` text NOT NULL,
 	`unread_start_date` text,
 	`unread_end_date` text
 );

@@ -1,40 +1,33 @@
-import { and, asc, between, count, eq, inArray, ne, type SQL } from 'drizzle-orm';
+import { and, asc, between, count, eq, inArray, ne } from 'drizzle-orm';
 import type { DateRange } from '../../domain/dates/localDate';
 import { ENTRY_TYPES, type EntryType } from '../../domain/dimensions';
 import type { Entry } from '../../domain/entries/entry';
 import type { Transaction } from '../database';
 import { isInList } from '../isInList';
 import { DETAIL_TABLES, entries } from '../schema/entries';
+import { selectRows, type RowSelection } from '../selectRows';
 import { upsertRows } from '../upsertRows';
 
-export interface EntrySelection {
-  /** A condition on the `entries` table. */
-  where: SQL | undefined;
-  orderBy?: SQL[];
-  limit?: number;
-}
-
 const CHRONOLOGICAL_ORDER = [asc(entries.localDate), asc(entries.startAt), asc(entries.id)];
-const NO_LIMIT = -1;
 
-/** Reads whole entries, hidden ones included: one query, then one per entry type present. */
+/**
+ * Reads whole entries, hidden ones included: one query on `entries`, to which the selection
+ * applies, then one per entry type present.
+ */
 export async function selectEntries(
   transaction: Transaction,
-  { where, orderBy = CHRONOLOGICAL_ORDER, limit = NO_LIMIT }: EntrySelection,
+  { where, orderBy = CHRONOLOGICAL_ORDER, limit }: RowSelection,
 ): Promise<Entry[]> {
-  const rows = await transaction
-    .select()
-    .from(entries)
-    .where(where)
-    .orderBy(...orderBy)
-    .limit(limit);
+  const rows = await selectRows(transaction, entries, { where, orderBy, limit });
   const rowsById = new Map(rows.map((row) => [row.id, row]));
 
   for (const type of ENTRY_TYPES) {
     const ids = rows.filter((row) => row.type === type).map((row) => row.id);
     if (ids.length === 0) continue;
     const table = DETAIL_TABLES[type];
-    const detailRows = await transaction.select().from(table).where(isInList(table.entryId, ids));
+    const detailRows = await selectRows(transaction, table, {
+      where: isInList(table.entryId, ids),
+    });
     for (const { entryId, ...details } of detailRows) {
       Object.assign(rowsById.get(entryId) ?? {}, details);
     }

@@ -8,6 +8,8 @@ export async function createSqlJsExecutor(
   fileBytes?: Uint8Array,
 ): Promise<{ executeSql: ExecuteSql; connection: Database }> {
   const connection = new (await sqlJsModule).Database(fileBytes);
+  // The default of expo-sqlite's Android build.
+  connection.run('PRAGMA temp_store = MEMORY');
   const executeSql: ExecuteSql = async (sql, params) => {
     const statement = connection.prepare(sql);
     try {

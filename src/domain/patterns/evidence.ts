@@ -93,6 +93,10 @@ export interface Evidence {
   correlation: number;
 }
 
+export function isWorthWeighing({ correlation, dayCount }: Correlation): boolean {
+  return dayCount >= MIN_PAIRED_DAY_COUNT && Math.abs(correlation) >= MIN_CORRELATION;
+}
+
 /** Returns null if the evidence is weak. */
 export function weighEvidence(
   hypothesis: Hypothesis,
@@ -101,8 +105,7 @@ export function weighEvidence(
   thresholds: Thresholds,
 ): Evidence | null {
   const residual = computeCorrelation(predictor.residuals, outcome.residuals, hypothesis.lagDays);
-  if (residual.dayCount < MIN_PAIRED_DAY_COUNT) return null;
-  if (Math.abs(residual.correlation) < MIN_CORRELATION) return null;
+  if (!isWorthWeighing(residual)) return null;
   const sign = Math.sign(residual.correlation);
   const family = sign > 0 ? hypothesis.positiveFamily : hypothesis.negativeFamily;
   const isExploratory = family === 'food' || family === 'other';

@@ -1,9 +1,15 @@
 import type { Entry } from '../entries/entry';
-import { getSeries, listMetricIds, type DailyValues } from '../metrics/dailyValues';
+import {
+  getSeries,
+  listMetricIds,
+  type DailySeries,
+  type DailyValues,
+} from '../metrics/dailyValues';
 import { getMetric, type MetricId } from '../metrics/metric';
 import { adjustSeries, listWeekendFlags, type AdjustedSeries } from './adjustSeries';
 import {
   computeThresholds,
+  isWorthWeighing,
   MIN_ATYPICAL_DAY_COUNT,
   MIN_CYCLE_SPAN_DAYS,
   MIN_PAIRED_DAY_COUNT,
@@ -26,6 +32,7 @@ import {
   type PairedDay,
   type Pattern,
 } from './pattern';
+import { computeCorrelation, countAtypicalDays, countDays, countValues } from './statistics';
 import { excludeEarlierOutcomes, isOrderSensitive } from './timing';
 
 export interface ScanInput {
@@ -43,6 +50,14 @@ interface ScanContext extends ScanInput {
 /** A hypothesis that passed its test. */
 type Link = MetricPair & Evidence & Pick<Pattern, 'days' | 'comparison'>;
 
+function isTestable(values: DailySeries): boolean {
+  const countsByValue = countValues(values);
+  return (
+    countDays(countsByValue) >= MIN_PAIRED_DAY_COUNT &&
+    countAtypicalDays(countsByValue) >= MIN_ATYPICAL_DAY_COUNT
+  );
+}
+
 function hasEnoughDays({ predictor }: MetricPair, days: readonly PairedDay[]): boolean {
   return (
     countAtypicalPairedDays(days, 'predictorValue') >= MIN_ATYPICAL_DAY_COUNT &&
@@ -53,6 +68,15 @@ function hasEnoughDays({ predictor }: MetricPair, days: readonly PairedDay[]): b
 
 function testHypothesis(hypothesis: Hypothesis, context: ScanContext): Link | null {
   const { dailyValues, entries, weekendFlags, getAdjusted, thresholds } = context;
+  const { lagDays } = hypothesis;
+  // Most pairs end here, and a series that is in no other pair never needs adjusting.
+  const unadjusted = computeCorrelation(
+    getSeries(dailyValues, hypothesis.predictor),
+    getSeries(dailyValues, hypothesis.outcome),
+    lagDays,
+  );
+  if (!isWorthWeighing(unadjusted)) return null;
+
   const predictor = getAdjusted(hypothesis.predictor);
   let outcome = getAdjusted(hypothesis.outcome);
   let evidence = weighEvidence(hypothesis, predictor, outcome, thresholds);
@@ -67,7 +91,6 @@ function testHypothesis(hypothesis: Hypothesis, context: ScanContext): Link | nu
     if (!evidence || Math.sign(evidence.correlation) !== sign) return null;
   }
 
-  const { lagDays } = hypothesis;
   const days = listPairedDays(dailyValues.dates, predictor.values, outcome.values, lagDays);
   if (!hasEnoughDays(hypothesis, days)) return null;
   // A card shows the two group means, so they must agree with the correlation.
@@ -122,10 +145,7 @@ export function* scanPatterns(input: ScanInput): Generator<void, Pattern[]> {
   // A series that could never pass must not raise the thresholds of the others.
   const testableIds: MetricId[] = [];
   for (const id of listMetricIds(dailyValues)) {
-    const { dayCount, atypicalDayCount } = getAdjusted(id);
-    if (dayCount >= MIN_PAIRED_DAY_COUNT && atypicalDayCount >= MIN_ATYPICAL_DAY_COUNT) {
-      testableIds.push(id);
-    }
+    if (isTestable(getSeries(dailyValues, id))) testableIds.push(id);
     yield;
   }
 

@@ -51,8 +51,11 @@ export function countValues(values: DailySeries): Map<number, number> {
   return countsByValue;
 }
 
+export function countDays(countsByValue: ReadonlyMap<number, number>): number {
+  return [...countsByValue.values()].reduce((sum, count) => sum + count, 0);
+}
+
 /** Returns the number of days whose value differs from the most frequent one. */
 export function countAtypicalDays(countsByValue: ReadonlyMap<number, number>): number {
-  const counts = [...countsByValue.values()];
-  return counts.reduce((sum, count) => sum + count, 0) - Math.max(0, ...counts);
+  return countDays(countsByValue) - Math.max(0, ...countsByValue.values());
 }

@@ -4,12 +4,27 @@ const { withAppBuildGradle } = require('expo/config-plugins');
 const OPTIMIZING_RULES_FILE = 'proguard-android-optimize.txt';
 const DEFAULT_RULES_FILE_PATTERN = /proguard-android(-optimize)?\.txt/;
 
-// expo-camera refers to the scanner classes that this build leaves out, which R8 treats as an error.
 const RULES = `
 -assumenosideeffects class android.util.Log {
     public static int v(...);
     public static int d(...);
 }
+
+# Native modules find classes, fields and error codes by name.
+-dontobfuscate
+
+# Expo 57's own rules assume no optimization, which removes marker interfaces and annotations.
+# Without them, a native call that takes an options object can fail.
+-keep class expo.modules.kotlin.records.** { *; }
+-keep interface expo.modules.kotlin.types.Enumerable
+
+# expo-print's callbacks must stay in this package to call package-private constructors.
+-keep class android.print.PrintDocumentAdapter*Callback { *; }
+
+# Fresco creates this decoder by reflection.
+-keep class com.facebook.animated.gif.GifImageDecoder { public <init>(...); }
+
+# expo-camera refers to the scanner classes that this build leaves out.
 -dontwarn com.google.mlkit.**
 -dontwarn com.google.android.gms.**
 -dontwarn androidx.camera.mlkit.**

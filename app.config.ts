@@ -53,6 +53,7 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#00A5BD' }],
     ['expo-camera', { barcodeScannerEnabled: false }],
     ['expo-navigation-bar', { enforceContrast: false }],
+    ['expo-localization', { supportsRTL: false }],
     'react-native-health-connect',
     'expo-speech-recognition',
     './plugins/withBackupDisabled',

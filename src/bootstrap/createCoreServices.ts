@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { deviceClock } from '../services/clock';
+import { getCalendars } from 'expo-localization';
 import { readDeviceLocale } from '../services/deviceLocale';
 import { deviceExternalApps } from '../services/externalApps';
 import { deviceFilePicker } from '../services/filePicker';
 import { createSettingsStore } from '../services/settingsStore';
+import { createZoneTrackingClock } from '../services/zoneTrackingClock';
 import { createSyncRunner } from '../usecases/health/syncRunner';
 import { createJobRunner } from '../usecases/jobRunner';
 import type { Services } from '../usecases/services';
@@ -26,7 +27,7 @@ export function createCoreServices(): CoreServices {
   return {
     settingsStore: createSettingsStore(AsyncStorage),
     jobRunner: createJobRunner(),
-    clock: deviceClock,
+    clock: createZoneTrackingClock(() => getCalendars()[0].timeZone),
     generateId: randomUUID,
     locale: readDeviceLocale(),
     externalApps: deviceExternalApps,

@@ -6,6 +6,8 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ForegroundColor | 'onButton';
   isCentered?: boolean;
+  /** Unlike View, React Native's Text ignores this prop, so it is translated here. */
+  'aria-live'?: 'polite' | 'assertive';
 }
 
 export function AppText({
@@ -13,11 +15,16 @@ export function AppText({
   color = 'text',
   isCentered,
   style,
+  'aria-live': liveRegion,
   ...props
 }: AppTextProps): ReactNode {
   const colors = useColors();
   const textAlign = isCentered ? 'center' : undefined;
   return (
-    <Text {...props} style={[TYPOGRAPHY[variant], { color: colors[color], textAlign }, style]} />
+    <Text
+      {...props}
+      accessibilityLiveRegion={liveRegion}
+      style={[TYPOGRAPHY[variant], { color: colors[color], textAlign }, style]}
+    />
   );
 }

@@ -28,7 +28,12 @@ export function Banner(props: BannerProps): ReactNode {
   const { icon, color = 'accent', title, message, actions, onDismiss, testID } = props;
   const backgroundColor = getTint(useColors(), color);
   return (
-    <View aria-live="polite" testID={testID} style={[styles.banner, { backgroundColor }]}>
+    <View
+      aria-live="polite"
+      collapsable={false}
+      testID={testID}
+      style={[styles.banner, { backgroundColor }]}
+    >
       <Icon name={icon} color={color} />
       <View style={styles.content}>
         {title && <AppText variant="bodyStrong">{title}</AppText>}

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 export function FieldError({ message }: { message?: string | null }): ReactNode {
   if (!message) return null;
   return (
-    <View role="alert" aria-live="polite" style={styles.row}>
+    <View role="alert" aria-live="polite" collapsable={false} style={styles.row}>
       <Icon name="alert-circle" size={18} color="danger" />
       <AppText variant="caption" color="danger" style={styles.message}>
         {message}

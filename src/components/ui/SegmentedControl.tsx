@@ -42,7 +42,11 @@ export function SegmentedControl<Value extends string | number>({
               options.length <= MAX_EQUAL_OPTION_COUNT && styles.equalWidth,
             ]}
           >
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+            {/* On Android, a flattened view loses its radius when it gains a background. */}
+            <View
+              collapsable={false}
+              style={[styles.segment, isSelected && styles.selectedSegment]}
+            >
               <AppText variant="bodyStrong" color={isSelected ? 'text' : 'textMuted'}>
                 {option.label}
               </AppText>

@@ -1,8 +1,9 @@
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { StyleSheet, View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN, SPACING, useColors } from '../../theme';
+import { FocusTrackingScrollView } from './FocusTrackingScrollView';
 
 interface ScreenProps extends Pick<ScrollViewProps, 'refreshControl' | 'contentContainerStyle'> {
   /** Stays above the content: a `TabHeader` or a `StackHeader`. */
@@ -20,10 +21,7 @@ interface ScreenProps extends Pick<ScrollViewProps, 'refreshControl' | 'contentC
   children: ReactNode;
 }
 
-/**
- * The frame of every route: insets, margins and keyboard handling. The frame shrinks above the
- * keyboard, and Android's ScrollView then keeps the focused field in view.
- */
+/** The frame of every route: insets and margins. It shrinks to the space above the keyboard. */
 export function Screen({
   header,
   footer,
@@ -49,14 +47,14 @@ export function Screen({
       <View style={[styles.fill, { paddingBottom: bottomInset }]}>
         {header}
         {isScrollable ? (
-          <ScrollView
+          <FocusTrackingScrollView
             ref={scrollViewRef}
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, contentContainerStyle]}
           >
             {children}
-          </ScrollView>
+          </FocusTrackingScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

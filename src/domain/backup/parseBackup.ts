@@ -23,6 +23,8 @@ export interface BackupEnvelope extends BackupHeader {
 const REFORMATTED_MESSAGE =
   'This backup was reformatted by another program, so its records are no longer one per line. ' +
   'Choose the original file.';
+const TRUNCATED_MESSAGE =
+  'This backup is incomplete: its end is missing. Download or copy it again.';
 
 const versionSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number() });
 
@@ -44,7 +46,9 @@ function parseHeader(headText: string, tailText: string): BackupHeader {
       [`"${BACKUP_FORMAT}"`, '"recordCounts"', '"vitalSamples"'].some((key) => text.includes(key)),
     );
     if (!isBackup) throw new InvalidFileError("This JSON file isn't a Tessera backup.");
-    throw new InvalidFileError(REFORMATTED_MESSAGE);
+    throw new InvalidFileError(
+      tailText.trim().endsWith('}') ? REFORMATTED_MESSAGE : TRUNCATED_MESSAGE,
+    );
   }
   if (version > BACKUP_VERSION) {
     throw new InvalidFileError(
@@ -61,11 +65,7 @@ export function parseBackupEnvelope(headText: string, tailText: string): BackupE
   const header = parseHeader(headText, tailText);
   const lastLine = tailText.trim().split('\n').at(-1);
   const { data: footer } = backupFooterSchema.safeParse(parseJson(`{${lastLine}`));
-  if (!footer) {
-    throw new InvalidFileError(
-      'This backup is incomplete: its end is missing. Download or copy it again.',
-    );
-  }
+  if (!footer) throw new InvalidFileError(TRUNCATED_MESSAGE);
   return { ...header, ...footer };
 }
 

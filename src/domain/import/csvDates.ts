@@ -13,7 +13,7 @@ const MIN_YEAR = 1900;
 
 // Patterns apply after punctuation is replaced by spaces. `MMMM` also matches abbreviations.
 const DAY_FIRST_PATTERNS = ['d M yyyy', 'd M yy'];
-const MONTH_FIRST_PATTERNS = ['M d yyyy', 'M d yy'];
+const FIELD_ORDER_PATTERNS = [DAY_FIRST_PATTERNS, ['M d yyyy', 'M d yy'], ['yy M d']];
 const UNAMBIGUOUS_PATTERNS = [
   'yyyy M d',
   'yyyyMMdd',
@@ -25,16 +25,25 @@ const UNAMBIGUOUS_PATTERNS = [
 ];
 /** The languages of Daylio's built-in moods; its 2018 export has month names only. */
 const MONTH_NAME_LOCALES = [enUS, de, fr, it];
-const TIME_PATTERNS_24_HOUR = ['H:mm', 'H:mm:ss'];
-const TIME_PATTERNS_12_HOUR = ['h:mma', 'h:mm:ssa'];
 
 const MIDNIGHT_SUFFIX = /[ T](0?0:00(:00(\.0+)?)?Z?|12:00(:00)?\s?am)$/i;
-/** A slash or a hyphen can follow either the day or the month; a dot always follows the day. */
-const EITHER_ORDER_DATE = /^\d\d?[/-]\d\d?[/-]\d+$/;
+/** A slash or a hyphen can follow the day, the month or the year; a dot always follows the day. */
+const ANY_ORDER_DATE = /^\d\d?[/-]\d\d?[ /-]\d+$/;
 /** Spreadsheets count days from either 1900 or 1904, and the file does not say which. */
 const SPREADSHEET_DAY_NUMBER = /^\d{5}$/;
 
-function parseFirstMatch(text: string, patterns: readonly string[], locale?: Locale): Date | null {
+interface DateCell {
+  rowNumber: number;
+  text: string;
+  /** Another cell of the row that contains the day of the month, such as "12 May"; or ''. */
+  dayHint: string;
+}
+
+export function parseFirstMatch(
+  text: string,
+  patterns: readonly string[],
+  locale?: Locale,
+): Date | null {
   for (const pattern of patterns) {
     const date = parse(text, pattern, REFERENCE_DATE, { locale });
     if (isValid(date) && date.getFullYear() >= MIN_YEAR) return date;
@@ -43,7 +52,7 @@ function parseFirstMatch(text: string, patterns: readonly string[], locale?: Loc
 }
 
 function parseDate(text: string, patterns: readonly string[], locale?: Locale): LocalDate | null {
-  const date = parseFirstMatch(text.replace(/[\s.,/-]+/g, ' ').trim(), patterns, locale);
+  const date = parseFirstMatch(text.replace(/[\s.,/年月日-]+/g, ' ').trim(), patterns, locale);
   return date && convertToLocalDate(date);
 }
 
@@ -56,37 +65,55 @@ function parseUnambiguousDate(text: string): LocalDate | null {
   return null;
 }
 
-/** Chooses day-first or month-first for a column from the dates that only one order can read. */
-function inferDatePatterns(cells: readonly { rowNumber: number; text: string }[]): string[] {
-  const readings = cells
-    .filter(({ text }) => EITHER_ORDER_DATE.test(text))
-    .map((cell) => ({
-      ...cell,
-      dayFirst: parseDate(cell.text, DAY_FIRST_PATTERNS),
-      monthFirst: parseDate(cell.text, MONTH_FIRST_PATTERNS),
-    }));
-  const isDayFirst = readings.some(({ dayFirst, monthFirst }) => dayFirst && !monthFirst);
-  const isMonthFirst = readings.some(({ dayFirst, monthFirst }) => monthFirst && !dayFirst);
-  const unclearReading = readings.find(({ dayFirst, monthFirst }) => dayFirst !== monthFirst);
-  if (isDayFirst === isMonthFirst && unclearReading) {
+function selectHighest<Item>(items: readonly Item[], getScore: (item: Item) => number): Item[] {
+  const scores = items.map(getScore);
+  return items.filter((_, index) => scores[index] === Math.max(...scores));
+}
+
+/**
+ * Returns the patterns of the one field order that fits the whole column, and throws if several do.
+ * A date in a later year than today's counts as a misreading.
+ */
+function inferDatePatterns(cells: readonly DateCell[], today: LocalDate): string[] {
+  const yearEndDate = `${today.slice(0, 4)}-12-31`;
+  const isPlausible = (date?: LocalDate | null): boolean => Boolean(date && date <= yearEndDate);
+  const hasHintedDay = (date: LocalDate | null, index: number): boolean =>
+    (cells[index]?.dayHint.match(/\d+/g) ?? []).map(Number).includes(Number(date?.slice(8)));
+
+  const orders = FIELD_ORDER_PATTERNS.map((patterns) => ({
+    patterns,
+    dates: cells.map(({ text }) => parseDate(text, patterns)),
+  }));
+  const fittingOrders = selectHighest(orders, ({ dates }) => dates.filter(isPlausible).length);
+  const bestOrders = selectHighest(fittingOrders, ({ dates }) => dates.filter(hasHintedDay).length);
+  const ambiguousCell = cells.find((_, index) => {
+    const bestDates = new Set(bestOrders.map(({ dates }) => dates[index]));
+    const needsOtherOrder =
+      bestDates.has(null) && orders.some(({ dates }) => isPlausible(dates[index]));
+    return bestDates.size > 1 || needsOtherOrder;
+  });
+  if (ambiguousCell) {
     throw new InvalidFileError(
-      `It isn't clear whether dates such as ${quoteCell(unclearReading.text)} in row ` +
-        `${unclearReading.rowNumber} have the day or the month first. Use the original export, ` +
-        'or save the dates as YYYY-MM-DD.',
+      `The order of day, month and year isn't clear in dates such as ` +
+        `${quoteCell(ambiguousCell.text)} in row ${ambiguousCell.rowNumber}. Use the original ` +
+        'export, or save the dates as YYYY-MM-DD.',
     );
   }
-  return isMonthFirst ? MONTH_FIRST_PATTERNS : DAY_FIRST_PATTERNS;
+  return bestOrders[0]?.patterns ?? DAY_FIRST_PATTERNS;
 }
 
 /** Returns a function that reads a row's date, in the spelling that the whole column uses. */
 export function createDateReader(
   rows: readonly CsvRow[],
+  today: LocalDate,
   getDateCell: (row: CsvRow) => string,
+  getDayHint: (row: CsvRow) => string = () => '',
 ): (row: CsvRow) => LocalDate {
   const getText = (row: CsvRow): string => getDateCell(row).replace(MIDNIGHT_SUFFIX, '');
-  const patterns = inferDatePatterns(
-    rows.map((row) => ({ rowNumber: row.rowNumber, text: getText(row) })),
-  );
+  const cells = rows
+    .filter((row) => ANY_ORDER_DATE.test(getText(row)))
+    .map((row) => ({ rowNumber: row.rowNumber, text: getText(row), dayHint: getDayHint(row) }));
+  const patterns = inferDatePatterns(cells, today);
   return (row) => {
     const text = getText(row);
     if (text === '') throw new InvalidRowError('It has no date.');
@@ -95,19 +122,8 @@ export function createDateReader(
         `${quoteCell(text)} is a spreadsheet's day number. Format the column as dates and save again.`,
       );
     }
-    const date = EITHER_ORDER_DATE.test(text)
-      ? parseDate(text, patterns)
-      : parseUnambiguousDate(text);
+    const date = ANY_ORDER_DATE.test(text) ? parseDate(text, patterns) : parseUnambiguousDate(text);
     if (!date) throw new InvalidRowError(`${quoteCell(text)} isn't a date like 2026-04-08.`);
     return date;
   };
-}
-
-/** Returns minutes after midnight for `21:10`, `9:10 PM` or `9:10 p.m.`. */
-export function parseTimeCell(cell: string): number {
-  if (cell === '') throw new InvalidRowError('It has no time.');
-  const patterns = /[ap]/i.test(cell) ? TIME_PATTERNS_12_HOUR : TIME_PATTERNS_24_HOUR;
-  const time = parseFirstMatch(cell.replace(/\s/g, ''), patterns);
-  if (!time) throw new InvalidRowError(`${quoteCell(cell)} isn't a time like 21:10 or 9:10 pm.`);
-  return time.getHours() * 60 + time.getMinutes();
 }

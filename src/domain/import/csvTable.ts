@@ -67,6 +67,16 @@ function encloseFieldsWithDoubledQuotes(text: string, delimiter: string): string
   );
 }
 
+/** A spreadsheet that expects another delimiter reads a whole line as one cell, and encloses it. */
+function isMergedRow(cells: readonly string[], delimiter: string, columnCount: number): boolean {
+  const [firstCell = ''] = cells;
+  return (
+    cells.length === 1 &&
+    /^"?\d/.test(firstCell) &&
+    firstCell.split(delimiter).length >= columnCount
+  );
+}
+
 /** Reads a Daylio or drip table, ignoring title rows, empty rows and repeated headers. */
 export function readCsvTable(fileText: string): CsvTable {
   const text = fileText.replace(/\r\n?/g, '\n');
@@ -106,6 +116,12 @@ export function readCsvTable(fileText: string): CsvTable {
     const rowNumber = firstRowNumber + rowIndex;
     const isRepeatedHeader = columnKeys.every((key, i) => key === getColumnKey(cells[i] ?? ''));
     if (isRepeatedHeader || cells.join('').trim() === '') continue;
+    if (isMergedRow(cells, delimiter, columnKeys.length)) {
+      throw new InvalidFileError(
+        `Row ${rowNumber} has all its columns in one cell, because a spreadsheet opened the file ` +
+          'with the wrong separator. Use the original export.',
+      );
+    }
     if (cells.slice(columnKeys.length).join('').trim() !== '') {
       const reason = `It has ${cells.length} cells, but the header has ${columnKeys.length}.`;
       table.malformedRows.push({ rowNumber, reason });

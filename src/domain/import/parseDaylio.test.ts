@@ -66,6 +66,28 @@ test.each([
   expect(parseRows(`2026-01-05,${time},good`).labeledMoods[0].id).toContain(`T${expected}:`);
 });
 
+test('a time that the zone skipped for DST stays as written', () => {
+  expect(parseRows('2026-03-29,02:30,good').labeledMoods).toMatchObject([
+    { startAt: '2026-03-29T01:30:00.000Z', startOffsetMinutes: 60 },
+  ]);
+});
+
+test('blocks and list items of a note are lines', () => {
+  const note = 'one<div>two</div><ul><li>three</li><li>four</li></ul>five';
+
+  expect(parseRows(`2026-01-05,10:00,good,,${note}`).labeledMoods[0].note).toBe(
+    'one\ntwo\n• three\n• four\nfive',
+  );
+});
+
+test('a row keeps its id when a later export adds another non-Latin mood in that minute', () => {
+  const [earlierRow, addedRow] = ['2026-01-05,20:00,хорошо', '2026-01-05,20:00,плохо'];
+
+  const [, laterCopy] = parseRows(addedRow, earlierRow).labeledMoods;
+
+  expect(laterCopy.id).toBe(parseRows(earlierRow).labeledMoods[0].id);
+});
+
 test('identical rows get distinct ids', () => {
   const row = '2026-01-05,10:00,good';
 
@@ -105,7 +127,14 @@ test('a spreadsheet re-save gives the same entries', () => {
     changeHeader: fc.constantFrom(String, (name) => name.toUpperCase().replace('_', ' ')),
     datePattern: fc.constantFrom(
       ...['yyyy-MM-dd', 'yyyy/M/d', 'dd.MM.yyyy', 'dd.MM.yy', 'dd/MM/yyyy', 'M/d/yy'],
-      ...['d-MMM-yy', 'MMMM d, yyyy', "yyyy-MM-dd '00:00:00'"],
+      ...[
+        'yy-MM-dd',
+        'dd/MM/yy',
+        'yyyy年M月d日',
+        'd-MMM-yy',
+        'MMMM d, yyyy',
+        "yyyy-MM-dd '00:00:00'",
+      ],
     ),
   });
   fc.assert(
@@ -121,20 +150,46 @@ test('a spreadsheet re-save gives the same entries', () => {
   );
 });
 
-test('one date that fits a single order decides the whole column', () => {
-  expect(parseDates('01/02/2026', '01/13/2026')).toEqual(['2026-01-02', '2026-01-13']);
-  expect(parseDates('01/02/2026', '13/01/2026')).toEqual(['2026-02-01', '2026-01-13']);
-});
+describe('the order of day, month and year', () => {
+  test.each([
+    { cells: ['01/02/2026', '01/13/2026'], expected: ['2026-01-02', '2026-01-13'] },
+    { cells: ['01/02/2026', '13/01/2026'], expected: ['2026-02-01', '2026-01-13'] },
+    { cells: ['21/05/12', '20/08/31'], expected: ['2021-05-12', '2020-08-31'] },
+    { cells: ['12/05/21', '31/08/20'], expected: ['2021-05-12', '2020-08-31'] },
+  ])('is the only one that fits all of $cells', ({ cells, expected }) => {
+    expect(parseDates(...cells)).toEqual(expected);
+  });
 
-test.each([[['01/02/2026', '03/02/2026']], [['13/01/2026', '01/13/2026']]])(
-  'the dates %j are refused as ambiguous',
-  (dates) => {
-    expect(() => parseDates(...dates)).toThrow(`“${dates[0]}” in row 2 have the day or the month`);
-  },
-);
+  test.each([
+    ['1 February', '2026-02-01'],
+    ['January 2', '2026-01-02'],
+  ])('follows the day in the date column %j', (dayAndMonth, localDate) => {
+    const text = `full_date,date,time,mood\n01/02/2026,${dayAndMonth},10:00,good`;
+
+    expect(parseMoods(text)).toMatchObject([{ localDate }]);
+  });
+
+  test('is inferred in the 2018 export too', () => {
+    const text = 'year,date,time,mood\n2018,4/12,10:00,good\n2018,4/13,10:00,good';
+
+    expect(parseMoods(text)[0].localDate).toBe('2018-04-12');
+  });
+
+  test.each([
+    [['01/02/2026', '03/02/2026']],
+    [['21-05-12', '20-08-25']],
+    [['13/01/2026', '01/13/2026']],
+    [['01/13/2026', '13/01/2026', '14/01/2026']],
+  ])('is refused as ambiguous for %j', (cells) => {
+    expect(() => parseDates(...cells)).toThrow(
+      `isn't clear in dates such as “${cells[0]}” in row 2`,
+    );
+  });
+});
 
 test.each([
   ['an unclosed quote', `${HEADER}\n2026-01-05,10:00,good,,"cut of`, /quotation mark in row 2/],
+  ['rows in one cell', `${HEADER}\n"2026-01-05,10:00,good,""work"","""""`, /Row 2 .* in one cell/],
   ['a repeated column', `${HEADER},Mood\n`, /Two columns are named “mood”/],
   ['too many moods', `${HEADER}\n${MANY_MOOD_ROWS.join('\n')}`, /over 200 different moods/],
   ['no rows', HEADER, /nothing to import/],

@@ -1,21 +1,28 @@
-import { formatIsoTime, isInFuture, resolveWallClockTime } from '../dates/zonedTime';
+import type { LocalDate } from '../dates/localDate';
+import { formatIsoTime, getLocalDate, isInFuture } from '../dates/zonedTime';
 import { createEntry } from '../entries/entry';
 import { MAX_LABEL_LENGTH, moodSchema } from '../entries/entryDetails';
-import { deduplicateLabels } from '../text/labels';
-import { createDateReader, parseTimeCell } from './csvDates';
+import { deduplicateLabels, normalizeLabel } from '../text/labels';
+import { createDateReader } from './csvDates';
 import type { CsvImport, ImportClock, LabeledMood, ParseSteps } from './csvImport';
 import { InvalidRowError, parseRows, type CsvRow, type CsvTable } from './csvTable';
+import { parseTimeCell, resolveWrittenTime } from './csvTimes';
 import { InvalidFileError } from './InvalidFileError';
 import { countMoodLabels } from './moodLabels';
 
 /** The user assigns each label in the preview. */
 const MAX_MOOD_LABEL_COUNT = 200;
-const LINE_BREAK_TAG = /<br\s*\/?>|<\/(?:p|div|li)>/gi;
-/** Only the tags of Daylio's editor, so that text such as `<3` or `a < b` survives. */
-const FORMATTING_TAG = /<\/?(?:b|i|u|s|strike|strong|em|p|div|ul|ol|span|font)(?: \w+="[^"]*")*>/gi;
+// Only the tags of Daylio's editor are matched, so that text such as `<3` or `a < b` survives.
+const LINE_BREAK_TAG = /<br\s*\/?>|(?:<\/?(?:p|div|ul|ol)(?: \w+="[^"]*")*>|<\/li>)+/gi;
+const FORMATTING_TAG = /<\/?(?:b|i|u|s|strike|strong|em|span|font)(?: \w+="[^"]*")*>/gi;
 
 function convertNoteToPlainText(note: string): string {
   return note.replace(LINE_BREAK_TAG, '\n').replace(/<li>/gi, '• ').replace(FORMATTING_TAG, '');
+}
+
+/** Ids are route params, so a label in any script is reduced to ASCII letters and digits. */
+function encodeLabel(label: string): string {
+  return normalizeLabel(label).replace(/[^a-z0-9]/g, (unit) => unit.charCodeAt(0).toString(16));
 }
 
 function readNote(row: CsvRow): string | null {
@@ -33,22 +40,27 @@ function readFactors(row: CsvRow): string[] {
   return factors;
 }
 
+/** `date` has the day and the month in the user's language. The 2018 export has no `full_date`. */
+function createDaylioDateReader(table: CsvTable, today: LocalDate): (row: CsvRow) => LocalDate {
+  const getDayAndMonth = (row: CsvRow): string => row.getCell('date');
+  return table.hasColumn('full_date')
+    ? createDateReader(table.rows, today, (row) => row.getCell('full_date'), getDayAndMonth)
+    : createDateReader(table.rows, today, (row) =>
+        `${getDayAndMonth(row)} ${row.getCell('year')}`.trim(),
+      );
+}
+
 export function* parseDaylio(
   table: CsvTable,
   { now, getOffsetMinutes }: ImportClock,
 ): ParseSteps<CsvImport> {
-  const readDate = createDateReader(
-    table.rows,
-    table.hasColumn('full_date')
-      ? (row) => row.getCell('full_date')
-      : (row) => `${row.getCell('date')} ${row.getCell('year')}`.trim(),
-  );
+  const readDate = createDaylioDateReader(table, getLocalDate(now));
   const occurrenceCounts = new Map<string, number>();
 
   const { values, skippedRows } = yield* parseRows(table, (row): LabeledMood => {
     const localDate = readDate(row);
     const minuteOfDay = parseTimeCell(row.getCell('time'));
-    const start = resolveWallClockTime(localDate, minuteOfDay, getOffsetMinutes);
+    const start = resolveWrittenTime(localDate, minuteOfDay, getOffsetMinutes);
     if (isInFuture(start.instant, now.instant)) throw new InvalidRowError('It is in the future.');
     const moodLabel = row.getCell('mood');
     if (moodLabel === '') throw new InvalidRowError('It has no mood.');
@@ -56,8 +68,7 @@ export function* parseDaylio(
 
     // The id has the label, not its score, and no note, so neither a different assignment nor a
     // note edited in Daylio makes a second copy.
-    const labelKey = moodLabel.toLowerCase().replace(/[^a-z0-9]/g, '');
-    const rowKey = `${localDate}T${formatIsoTime(minuteOfDay)}:${labelKey}`;
+    const rowKey = `${localDate}T${formatIsoTime(minuteOfDay)}:${encodeLabel(moodLabel)}`;
     const occurrenceIndex = occurrenceCounts.get(rowKey) ?? 0;
     occurrenceCounts.set(rowKey, occurrenceIndex + 1);
     const id = `daylio:${rowKey}:${occurrenceIndex}`;

@@ -1,11 +1,12 @@
 import { addDays, type LocalDate } from '../dates/localDate';
-import { getLocalDate, resolveWallClockTime, type ZonedTime } from '../dates/zonedTime';
+import { getLocalDate, type ZonedTime } from '../dates/zonedTime';
 import { createEntry, type Entry } from '../entries/entry';
 import type { CycleEventKind } from '../entries/entryDetails';
 import { createVitalSample, type VitalSample } from '../vitals/vitalSample';
 import { createDateReader } from './csvDates';
 import type { CsvImport, ImportClock, ParseSteps } from './csvImport';
 import { InvalidRowError, parseRows, type CsvTable } from './csvTable';
+import { resolveWrittenTime } from './csvTimes';
 import { readDripDay, type DripDay } from './readDripDay';
 
 /** drip continues a period across one day without bleeding, so neighbors are 1 or 2 days apart. */
@@ -18,7 +19,7 @@ function resolveDayTime(
   minuteOfDay: number | null,
   { now, getOffsetMinutes }: ImportClock,
 ): ZonedTime {
-  const time = resolveWallClockTime(localDate, minuteOfDay ?? NOON_MINUTE_OF_DAY, getOffsetMinutes);
+  const time = resolveWrittenTime(localDate, minuteOfDay ?? NOON_MINUTE_OF_DAY, getOffsetMinutes);
   return time.instant > now.instant ? now : time;
 }
 
@@ -59,7 +60,7 @@ function createDaySamples({ localDate, temperature }: DripDay, clock: ImportCloc
 
 export function* parseDrip(table: CsvTable, clock: ImportClock): ParseSteps<CsvImport> {
   const today = getLocalDate(clock.now);
-  const readDate = createDateReader(table.rows, (row) => row.getCell('date'));
+  const readDate = createDateReader(table.rows, today, (row) => row.getCell('date'));
   const rowNumbersByDate = new Map<LocalDate, number>();
   const { values: days, skippedRows } = yield* parseRows(table, (row) => {
     const localDate = readDate(row);
@@ -74,12 +75,11 @@ export function* parseDrip(table: CsvTable, clock: ImportClock): ParseSteps<CsvI
   const periodDates = new Set(
     days.filter((day) => day.flow !== null && !day.isBleedingExcluded).map((day) => day.localDate),
   );
-  const excludedTemperatureRows = days
-    .filter((day) => day.isTemperatureExcluded)
-    .map(({ rowNumber }) => ({
-      rowNumber,
-      reason: 'Its temperature is marked as excluded in drip. The rest of the day is imported.',
-    }));
+  const skippedTemperatureRows = days.flatMap(({ rowNumber, temperatureProblem }) =>
+    temperatureProblem
+      ? { rowNumber, reason: `${temperatureProblem} The rest of the day is imported.` }
+      : [],
+  );
   return {
     format: 'drip',
     entries: days.flatMap((day) =>
@@ -87,6 +87,6 @@ export function* parseDrip(table: CsvTable, clock: ImportClock): ParseSteps<CsvI
     ),
     labeledMoods: [],
     vitalSamples: days.flatMap((day) => createDaySamples(day, clock)),
-    skippedRows: [...skippedRows, ...excludedTemperatureRows],
+    skippedRows: [...skippedRows, ...skippedTemperatureRows],
   };
 }

@@ -1,7 +1,7 @@
 import type { LocalDate } from '../dates/localDate';
 import { isPlausibleVitalValue } from '../vitals/vitalSample';
-import { parseTimeCell } from './csvDates';
 import { InvalidRowError, quoteCell, type CsvRow } from './csvTable';
+import { parseTimeCell } from './csvTimes';
 
 /** The fields of one drip row that Tessera has a place for. */
 export interface DripDay {
@@ -13,7 +13,8 @@ export interface DripDay {
   symptoms: string[];
   note: string | null;
   temperature: { celsius: number; minuteOfDay: number | null } | null;
-  isTemperatureExcluded: boolean;
+  /** Why the row's temperature is left out, for the user. */
+  temperatureProblem: string | null;
 }
 
 const SYMPTOMS_BY_COLUMN = {
@@ -68,6 +69,9 @@ function readFlow(row: CsvRow): number | null {
 function readTemperature(row: CsvRow): DripDay['temperature'] {
   const cell = row.getCell('temperature.value');
   if (cell === '') return null;
+  if (readFlag(row, 'temperature.exclude')) {
+    throw new InvalidRowError('Its temperature is marked as excluded in drip.');
+  }
   // No plausible value has a thousands separator, so a comma is always decimal.
   const celsius = Number(cell.replace(',', '.'));
   if (!isPlausibleVitalValue('bodyTemp', celsius)) {
@@ -77,9 +81,17 @@ function readTemperature(row: CsvRow): DripDay['temperature'] {
   return { celsius, minuteOfDay: timeCell === '' ? null : parseTimeCell(timeCell) };
 }
 
+/** An unusable temperature does not skip the row: without its bleeding, a period start would move. */
+function readTemperatureFields(row: CsvRow): Pick<DripDay, 'temperature' | 'temperatureProblem'> {
+  try {
+    return { temperature: readTemperature(row), temperatureProblem: null };
+  } catch (error) {
+    if (!(error instanceof InvalidRowError)) throw error;
+    return { temperature: null, temperatureProblem: error.message };
+  }
+}
+
 export function readDripDay(row: CsvRow, localDate: LocalDate): DripDay {
-  const isTemperatureExcluded =
-    row.getCell('temperature.value') !== '' && readFlag(row, 'temperature.exclude');
   const noteLines = Object.entries(NOTE_PREFIXES_BY_COLUMN)
     .filter(([columnName]) => row.getCell(columnName) !== '')
     .map(([columnName, prefix]) => prefix + row.getCell(columnName));
@@ -92,7 +104,6 @@ export function readDripDay(row: CsvRow, localDate: LocalDate): DripDay {
       .filter(([columnName]) => readFlag(row, columnName))
       .map(([, symptom]) => symptom),
     note: noteLines.join('\n') || null,
-    temperature: isTemperatureExcluded ? null : readTemperature(row),
-    isTemperatureExcluded,
+    ...readTemperatureFields(row),
   };
 }

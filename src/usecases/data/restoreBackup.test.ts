@@ -176,6 +176,7 @@ describe('an unusable file', () => {
   test.each([
     ['truncated', (text) => text.slice(0, -200), /incomplete: its end is missing/],
     ['cut at a line end', (text) => text.split('\n', 6).join('\n'), /incomplete/],
+    ['cut in its first line', (text) => text.slice(0, 80), /incomplete/],
     ['indented', (text) => JSON.stringify(JSON.parse(text), null, 2), /reformatted/],
     ['minified', (text) => JSON.stringify(JSON.parse(text)), /reformatted/],
     ['foreign', () => '{"moods":[]}', /isn't a Tessera backup/],

@@ -5,6 +5,7 @@ import { IntroCarousel } from '../../src/components/onboarding/IntroCarousel';
 import { IntroHeader } from '../../src/components/onboarding/IntroHeader';
 import { StepDots } from '../../src/components/onboarding/StepDots';
 import { Button, Screen } from '../../src/components/ui';
+import { useBackGesture } from '../../src/hooks/useBackGesture';
 
 export default function IntroRoute(): ReactNode {
   const router = useRouter();
@@ -15,12 +16,14 @@ export default function IntroRoute(): ReactNode {
     if (stepIndex < steps.stepCount - 1) setStepIndex(stepIndex + 1);
     else router.navigate('/onboarding/health');
   };
+  const showPreviousStep = (): void => setStepIndex(stepIndex - 1);
+  useBackGesture(stepIndex > 0, showPreviousStep);
 
   return (
     <Screen
       testID="onboarding"
       isScrollable={false}
-      header={<IntroHeader {...steps} onBack={() => setStepIndex(stepIndex - 1)} />}
+      header={<IntroHeader {...steps} onBack={showPreviousStep} />}
       footer={
         <>
           <StepDots {...steps} />

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { AiRow } from '../../src/components/ai/AiRow';
-import { DataRows } from '../../src/components/data/DataRows';
 import { StorageCard } from '../../src/components/data/StorageCard';
 import { AppLockRow } from '../../src/components/settings/AppLockRow';
 import { AppSection } from '../../src/components/settings/AppSection';
+import { DataSection } from '../../src/components/settings/DataSection';
 import { Footnote } from '../../src/components/settings/Footnote';
-import { LinkRow } from '../../src/components/settings/LinkRow';
 import { PrivacyRow } from '../../src/components/settings/PrivacyRow';
 import { TrackingSection } from '../../src/components/settings/TrackingSection';
 import { ListGroup, Screen, Section, StackHeader } from '../../src/components/ui';
@@ -23,16 +22,7 @@ export default function SettingsRoute(): ReactNode {
           <PrivacyRow />
         </ListGroup>
       </Section>
-      <Section title="Your data">
-        <DataRows>
-          <LinkRow
-            screenName="report"
-            icon="document-text-outline"
-            title="Health report"
-            subtitle="A PDF for a doctor or dietitian"
-          />
-        </DataRows>
-      </Section>
+      <DataSection />
       <AppSection />
       <Footnote>{NOT_MEDICAL_NOTICE}</Footnote>
     </Screen>

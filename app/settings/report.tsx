@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ReportContentSections } from '../../src/components/report/ReportContentSections';
-import { ReportIntroCard } from '../../src/components/report/ReportIntroCard';
 import { ReportRangeSection } from '../../src/components/report/ReportRangeSection';
+import { IconHero } from '../../src/components/settings/IconHero';
 import { Button, FieldError, Screen, StackHeader } from '../../src/components/ui';
 import { useReportForm } from '../../src/hooks/useReportForm';
 
@@ -25,7 +25,11 @@ export default function ReportRoute(): ReactNode {
         </>
       }
     >
-      <ReportIntroCard />
+      <IconHero
+        icon="document-text"
+        title="For your doctor or dietitian"
+        caption="A PDF with charts and summaries, made on this phone. It holds only what you choose."
+      />
       <ReportRangeSection
         range={form.options.range}
         onChange={(range) => form.changeOptions({ range })}

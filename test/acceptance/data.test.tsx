@@ -142,6 +142,19 @@ describe('restore and import', () => {
     expect(await screen.findByTestId('onboarding.health')).toBeOnTheScreen();
   });
 
+  test('an import from the first-run screen returns to the intro', async () => {
+    const services = await createTestServices({ settings: { onboarded: false } });
+    services.filePicker.offerFile('daylio.csv', 'full_date,time,mood\n2026-04-07,21:00,rad');
+    const app = await renderApp(services);
+    await pressByTestId('onboarding.restore');
+    await pressByTestId('import.choose');
+    await pressByTestId('import.confirm');
+
+    await pressByTestId('import.done');
+
+    expect(app.getPathname()).toBe('/onboarding');
+  });
+
   test('a truncated backup shows its cause', async () => {
     await renderPickedFile(BACKUP.subarray(0, 1000));
 
@@ -170,6 +183,15 @@ describe('restore and import', () => {
 
     await screen.findByText('Added 5 entries.');
     expect((await listStoredEntries(services)).map(({ mood }) => mood)).toEqual([5, 2, 3, 2, 5]);
+  });
+
+  test('leaving a Daylio preview asks before it discards assigned scores', async () => {
+    await renderPickedFile(readFixture('import/daylio.csv'));
+    await pressByLabel('Wobbly: Low');
+
+    await pressByTestId('header.back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('an imported entry opens from History and can be edited', async () => {

@@ -65,6 +65,15 @@ describe('the intro', () => {
     expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
   });
 
+  test('goes back a step on the back gesture', async () => {
+    const { services } = await openFirstRun();
+    await pressByTestId('onboarding.continue');
+
+    act(services.backGesture.performGesture);
+
+    expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
+  });
+
   test('opens the restore screen', async () => {
     const { app } = await openFirstRun();
 

@@ -7,9 +7,12 @@ import {
   countMoodLabels,
   type MoodScores,
 } from '../../domain/import/moodLabels';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSetting } from '../../hooks/useSettings';
 import type { CsvPreview } from '../../usecases/data/previewImport';
-import { AppText, Banner, Button, DimensionIcon, Screen, StackHeader } from '../ui';
+import { DiscardDialog } from '../forms/DiscardDialog';
+import { Footnote } from '../settings/Footnote';
+import { Banner, Button, DimensionIcon, Screen, StackHeader } from '../ui';
 import { MoodAssignment } from './MoodAssignment';
 import { PreviewSummary } from './PreviewSummary';
 import { SkippedRowList } from './SkippedRowList';
@@ -32,6 +35,7 @@ export function CsvPreviewStep(props: CsvPreviewStepProps): ReactNode {
   const formatter = useFormatter();
   const isCycleEnabled = useSetting('cycleEnabled');
   const [moodScores, setMoodScores] = useState(BUILT_IN_MOOD_SCORES);
+  const discardGuard = useDiscardGuard(moodScores !== BUILT_IN_MOOD_SCORES);
   const moodLabels = useMemo(() => countMoodLabels(labeledMoods), [labeledMoods]);
   const unassignedCount = moodLabels.filter(({ key }) => !moodScores.has(key)).length;
   const hasNewRecords = countImportRecords(preview.newRecords) > 0;
@@ -66,9 +70,7 @@ export function CsvPreviewStep(props: CsvPreviewStepProps): ReactNode {
         }}
       />
       {hasNewRecords ? (
-        <AppText variant="caption" color="textMuted">
-          {FORMAT_NOTES[format]}
-        </AppText>
+        <Footnote>{FORMAT_NOTES[format]}</Footnote>
       ) : (
         <Banner
           icon="checkmark-circle"
@@ -88,6 +90,7 @@ export function CsvPreviewStep(props: CsvPreviewStepProps): ReactNode {
       {hasNewRecords && (
         <Button variant="text" label="Choose another file" onPress={onChooseAnother} />
       )}
+      <DiscardDialog guard={discardGuard} />
     </Screen>
   );
 }

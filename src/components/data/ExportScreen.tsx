@@ -2,17 +2,8 @@ import type { ReactNode } from 'react';
 import { useExport } from '../../hooks/data/useExport';
 import { useStorageSummary } from '../../hooks/data/useStorageSummary';
 import { useSetting } from '../../hooks/useSettings';
-import {
-  AppText,
-  Button,
-  Icon,
-  IconTile,
-  ListGroup,
-  ListRow,
-  Screen,
-  Section,
-  StackHeader,
-} from '../ui';
+import { Footnote } from '../settings/Footnote';
+import { Button, Icon, IconTile, ListGroup, ListRow, Screen, Section, StackHeader } from '../ui';
 import { ExportDialogs } from './ExportDialogs';
 import { StorageHero } from './StorageCard';
 
@@ -68,10 +59,10 @@ export function ExportScreen(): ReactNode {
             testID="export.dailyValues"
           />
         </ListGroup>
-        <AppText variant="caption" color="textMuted">
+        <Footnote>
           CSV files use metric units, leave out hidden entries
           {isCycleEnabled ? '' : ' and cycle data'}, and can&apos;t be restored.
-        </AppText>
+        </Footnote>
       </Section>
       <ExportDialogs task={exportTask} />
     </Screen>

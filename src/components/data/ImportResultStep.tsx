@@ -28,6 +28,12 @@ export function ImportResultStep({ result, isBackup }: ImportResultStepProps): R
   const isOnboarded = useSetting('onboarded');
   const message = describeResult(result, useFormatter());
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  const leaveScreen = (): void => {
+    if (isOnboarded) router.dismissTo('/history');
+    // Only the owner of a backup has seen the intro, with its not-medical notice, before.
+    else if (isBackup) router.replace('/onboarding/health');
+    else router.dismissTo('/onboarding');
+  };
   return (
     <Screen
       testID="import.result"
@@ -35,9 +41,7 @@ export function ImportResultStep({ result, isBackup }: ImportResultStepProps): R
       footer={
         <Button
           label={isOnboarded ? 'See your history' : 'Continue'}
-          onPress={() =>
-            isOnboarded ? router.dismissTo('/history') : router.replace('/onboarding/health')
-          }
+          onPress={leaveScreen}
           testID="import.done"
         />
       }

@@ -1,5 +1,11 @@
-import { Stack, type NativeStackNavigationOptions } from 'expo-router';
-import type { ReactNode } from 'react';
+import {
+  DarkTheme,
+  DefaultTheme,
+  Stack,
+  ThemeProvider,
+  type NativeStackNavigationOptions,
+} from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useColors } from '../../theme';
 import { INTRO_ROUTE_NAME, OnboardingGuard, TABS_ROUTE_NAME } from './OnboardingGuard';
@@ -15,19 +21,25 @@ const OPTIONS_BY_ROUTE_NAME: Record<string, NativeStackNavigationOptions> = {
 };
 
 export function RootStack(): ReactNode {
-  const backgroundColor = useColors().background;
+  const { scheme, background } = useColors();
+  // The native stack draws this background behind the screens during a transition.
+  const theme = useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background } };
+  }, [scheme, background]);
   const isMotionReduced = useReducedMotion();
   return (
-    <Stack
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        contentStyle: { backgroundColor },
-        ...OPTIONS_BY_ROUTE_NAME[route.name],
-        ...(isMotionReduced && { animation: 'none' }),
-      })}
-      screenLayout={({ route, children }) => (
-        <OnboardingGuard routeName={route.name}>{children}</OnboardingGuard>
-      )}
-    />
+    <ThemeProvider value={theme}>
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          ...OPTIONS_BY_ROUTE_NAME[route.name],
+          ...(isMotionReduced && { animation: 'none' }),
+        })}
+        screenLayout={({ route, children }) => (
+          <OnboardingGuard routeName={route.name}>{children}</OnboardingGuard>
+        )}
+      />
+    </ThemeProvider>
   );
 }

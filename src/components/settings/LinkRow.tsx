@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ListRow, type ListRowProps } from '../ui';
 
-interface LinkRowProps extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle'> {
+interface LinkRowProps extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle' | 'isDanger'> {
   /** The last segment of a route under `/settings`. */
   screenName: string;
 }

@@ -43,7 +43,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
       {
         icon: 'restaurant-outline',
         title: 'Meals',
-        text: "Parse sends the transcript's text, never audio. Analyse sends one resized photo. Gut guidance sends that meal\'s name, type, items and tags.",
+        text: "Parse sends the transcript's text, never audio. Analyse sends one resized photo. Gut guidance sends that meal's name, type, items and tags.",
       },
       {
         icon: 'sparkles-outline',

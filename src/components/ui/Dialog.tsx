@@ -54,7 +54,9 @@ export function Dialog({
               {message && <AppText color="textMuted">{message}</AppText>}
               {children}
             </ScrollView>
-            <View style={styles.actions}>
+            <View
+              style={[styles.actions, !onDismiss && actions.length > 0 && styles.filledLastButton]}
+            >
               {actions.map((action) => (
                 <Button key={action.label} {...action} />
               ))}
@@ -88,4 +90,6 @@ const createStyles = (colors: Colors) =>
     },
     content: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.md },
     actions: { gap: SPACING.sm, padding: SPACING.xl, paddingVertical: SPACING.md },
+    // The dismiss button is text only, so its own padding completes the margin; a filled one's does not.
+    filledLastButton: { paddingBottom: SPACING.xl },
   });

@@ -24,7 +24,7 @@ export function createDeviceServices(): Services {
   return {
     ...coreServices,
     database: createDatabase(createExpoSqlExecutor('tessera.db')),
-    dateTimePicker: createDeviceDateTimePicker(coreServices.locale),
+    dateTimePicker: createDeviceDateTimePicker(coreServices.locale, coreServices.clock),
     networkStatus: createDeviceNetworkStatus(),
     fileStore: deviceFileStore,
     fileSharer: deviceFileSharer,

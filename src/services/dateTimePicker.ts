@@ -2,12 +2,11 @@ import {
   DateTimePickerAndroid,
   type AndroidNativeProps,
 } from '@react-native-community/datetimepicker';
-import {
-  convertToCalendarDate,
-  convertToLocalDate,
-  type LocalDate,
-} from '../domain/dates/localDate';
+import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
+import type { LocalDate } from '../domain/dates/localDate';
+import { createZonedTime, getLocalDate, resolveWallClockTime } from '../domain/dates/zonedTime';
 import type { DeviceLocale } from '../domain/locale';
+import type { Clock } from './clock';
 
 /** Both calls resolve with null if the user cancels. */
 export interface DateTimePicker {
@@ -27,21 +26,27 @@ function openPicker(props: AndroidNativeProps): Promise<Date | null> {
   });
 }
 
-export function createDeviceDateTimePicker(locale: DeviceLocale): DateTimePicker {
+/** Uses no local getter of `Date`, whose zone on Hermes can differ from the picker's. */
+export function createDeviceDateTimePicker(locale: DeviceLocale, clock: Clock): DateTimePicker {
+  const getNoon = (localDate: LocalDate): Date =>
+    new Date(resolveWallClockTime(localDate, minutesInDay / 2, clock.getOffsetMinutes).instant);
   return {
     pickDate: async (initialDate, maximumDate) => {
       const date = await openPicker({
         mode: 'date',
-        value: convertToCalendarDate(initialDate),
-        maximumDate: maximumDate ? convertToCalendarDate(maximumDate) : undefined,
+        value: getNoon(initialDate),
+        maximumDate: maximumDate ? getNoon(maximumDate) : undefined,
       });
-      return date && convertToLocalDate(date);
+      return date && getLocalDate(createZonedTime(date.getTime(), clock.getOffsetMinutes));
     },
     pickTime: async (initialMinuteOfDay) => {
-      // The picker needs a full date. No zone changes its offset on this one.
-      const value = new Date(2001, 0, 10, 0, initialMinuteOfDay);
-      const date = await openPicker({ mode: 'time', value, is24Hour: locale.uses24HourClock });
-      return date && date.getHours() * 60 + date.getMinutes();
+      const date = await openPicker({
+        mode: 'time',
+        value: new Date(initialMinuteOfDay * millisecondsInMinute),
+        timeZoneName: 'UTC',
+        is24Hour: locale.uses24HourClock,
+      });
+      return date && date.getUTCHours() * minutesInHour + date.getUTCMinutes();
     },
   };
 }

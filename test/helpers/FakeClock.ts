@@ -1,6 +1,8 @@
+import { createOffsetLookup } from '../../src/domain/dates/createOffsetLookup';
 import {
   createZonedTime,
   resolveWallClockTime,
+  type GetOffsetMinutes,
   type ZonedTime,
 } from '../../src/domain/dates/zonedTime';
 import type { Clock } from '../../src/services/clock';
@@ -10,7 +12,7 @@ export const TEST_TIME_ZONES = ['Europe/Berlin', 'America/Los_Angeles', 'Pacific
 /** A stopped clock in any IANA zone. Times are written as wall-clock `YYYY-MM-DD HH:mm`. */
 export class FakeClock implements Clock {
   private epochMs = 0;
-  private offsetFormat!: Intl.DateTimeFormat;
+  private lookUpOffset!: GetOffsetMinutes;
 
   constructor(now = '2026-04-08 18:48', timeZone = 'Europe/Berlin') {
     this.setTimeZone(timeZone);
@@ -19,12 +21,7 @@ export class FakeClock implements Clock {
 
   getNow = (): ZonedTime => createZonedTime(this.epochMs, this.getOffsetMinutes);
 
-  getOffsetMinutes = (epochMs: number): number => {
-    const [, sign, hours, minutes] =
-      /GMT([+-])(\d\d):(\d\d)/.exec(this.offsetFormat.format(epochMs)) ?? [];
-    const offsetMinutes = Number(hours ?? 0) * 60 + Number(minutes ?? 0);
-    return sign === '-' ? -offsetMinutes : offsetMinutes;
-  };
+  getOffsetMinutes: GetOffsetMinutes = (epochMs) => this.lookUpOffset(epochMs);
 
   parseTime(wallClockTime: string): ZonedTime {
     const minuteOfDay = Number(wallClockTime.slice(11, 13)) * 60 + Number(wallClockTime.slice(14));
@@ -41,6 +38,6 @@ export class FakeClock implements Clock {
 
   /** Changes the zone and keeps the instant, as travel does. */
   setTimeZone(timeZone: string): void {
-    this.offsetFormat = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' });
+    this.lookUpOffset = createOffsetLookup(timeZone);
   }
 }

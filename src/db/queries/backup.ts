@@ -7,6 +7,7 @@ import { cycleReviews } from '../schema/cycleReviews';
 import { entries, meals } from '../schema/entries';
 import { orphanedAnnotations, recordLinks, skippedRecords, syncStates } from '../schema/healthSync';
 import { vitalSamples } from '../schema/vitals';
+import { selectRows } from '../selectRows';
 import { selectEntries } from './entries';
 
 export type TableSectionName = Exclude<SectionName, 'photos'>;
@@ -42,12 +43,9 @@ export async function listSectionPage(
 ): Promise<RecordOf<TableSectionName>[]> {
   const table = SECTION_TABLES[name];
   const keyColumn = 'id' in table ? table.id : table.startDate;
-  const where = gt(keyColumn, afterKey);
-  if (name === 'entries') {
-    return selectEntries(transaction, { where, orderBy: [asc(keyColumn)], limit });
-  }
-  const rows = await transaction.select().from(table).where(where).orderBy(keyColumn).limit(limit);
-  return rows as RecordOf<TableSectionName>[];
+  const selection = { where: gt(keyColumn, afterKey), orderBy: [asc(keyColumn)], limit };
+  if (name === 'entries') return selectEntries(transaction, selection);
+  return (await selectRows(transaction, table, selection)) as RecordOf<TableSectionName>[];
 }
 
 export async function countSectionRows(

@@ -17,7 +17,7 @@ function describeMealItems(entry: Entry): string {
 
 function renderEntry(entry: Entry, formatter: Formatter): Html {
   const { title, detail } = summarizeEntry(entry, formatter);
-  return html`<tr class="${entry.type}">
+  return html`<tr class="${entry.type} ${entry.note && 'breakable'}">
     <td class="time">${formatter.formatTime(getDisplayTime(entry))}</td>
     <td class="type">${DIMENSION_LABELS[entry.type].singular}</td>
     <td>

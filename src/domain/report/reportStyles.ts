@@ -48,6 +48,7 @@ export function buildReportStyles(colors: ReportColors): Html {
       margin-bottom: 8pt; padding-bottom: 3pt; border-bottom: 1.25pt solid var(--color);
     }
     .unbroken, .pattern, figure, tr { break-inside: avoid }
+    .breakable { break-inside: auto }
     .new-page { break-before: page; margin-top: 0 }
     .columns { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 7pt 16pt }
     .pattern h3 { margin: 1pt 0 4pt; font-size: 10pt; line-height: 1.3 }

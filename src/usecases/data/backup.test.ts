@@ -186,6 +186,18 @@ describe('fixtures of each version', () => {
     },
   );
 
+  test.each(listVersions(migrations.length))('database %i gets every column', async (version) => {
+    const listColumns = ({ sqlConnection }) =>
+      sqlConnection.exec(
+        'select t.name, c.name from sqlite_master t, pragma_table_info(t.name) c order by 1, 2',
+      );
+    const databaseBytes = readFixture(`versions/database-${version}.db`);
+
+    const services = await createTestServices({ databaseBytes });
+
+    expect(listColumns(services)).toEqual(listColumns(await createTestServices()));
+  });
+
   test.each(listVersions(migrations.length))('settings %i load', async (version) => {
     const { keyValueStorage, settingsStore } = await createTestServices();
     const storedText = readFixture(`versions/settings-${version}.json`).toString();

@@ -18,7 +18,7 @@ beforeEach(async () => {
   // The long note spills into overflow pages.
   const note = `${MARKER} `.repeat(1000);
   await storeEntries(services, [buildEntry('mood', '2026-04-08 09:00', { note })]);
-  const dates = { syncedDate: '2026-04-08', firstSyncDate: '2026-03-09' };
+  const dates = { syncedDate: '2026-04-08', firstSyncAt: '2026-03-09T08:00:00.000Z' };
   await services.database.runTransaction((transaction) =>
     transaction.insert(syncStates).values({ type: 'sleep', changesToken: MARKER, ...dates }),
   );

@@ -1,5 +1,4 @@
 import {
-  keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
@@ -36,7 +35,9 @@ export function useHistory(filter: HistoryFilter): History {
     initialPageParam: null as HistoryCursor | null,
     getNextPageParam: (page) => page.nextCursor,
     select: joinPages,
-    placeholderData: keepPreviousData,
+    // The previous rows stay while a new filter loads, unless they may hold cycle entries that must go.
+    placeholderData: (previous, previousQuery) =>
+      previousQuery?.queryKey.at(-1) === cycleEnabled ? previous : undefined,
     subscribed: useIsFocused(),
   });
   // The database has one queue, so a count that started earlier would delay the page.

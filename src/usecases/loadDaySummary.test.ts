@@ -30,7 +30,7 @@ async function loadDay(entries: Entry[], samples: VitalSample[] = [], cycleEnabl
 
 async function readTile(type: EntryType, entries: Entry[], samples: VitalSample[] = []) {
   const text = describeTile(type, await loadDay(entries, samples), TEST_FORMATTER);
-  return text && [joinMetricText(text), text.detail];
+  return text && [joinMetricText(text), text.detail, text.extraDetail].filter(Boolean);
 }
 
 async function createFilledServices() {
@@ -59,9 +59,30 @@ describe('tiles', () => {
     expect(await readTile('sleep', [night])).toEqual(['7 h 10 m', '6 h 50 m asleep']);
   });
 
+  test('sleep shows the shares of deep and REM sleep in the time with stages', async () => {
+    const night = buildEntry('sleep', `${TODAY} 00:00`, { durationMin: 480 });
+    night.stages = [
+      { stage: 'deep', startAt: night.startAt, endAt: '2026-04-07T23:00:00.000Z' },
+      { stage: 'rem', startAt: '2026-04-07T23:00:00.000Z', endAt: '2026-04-08T02:00:00.000Z' },
+    ];
+    expect(await readTile('sleep', [night])).toContain('Deep 25% · REM 75%');
+  });
+
+  test('sleep does not show the times of one part for a total of two', async () => {
+    const sessions = ['00:00', '06:00'].map((time) =>
+      buildEntry('sleep', `${TODAY} ${time}`, { durationMin: 200 }),
+    );
+    expect(await readTile('sleep', sessions)).toEqual(['6 h 40 m', 'In 2 parts']);
+  });
+
+  test('activity shows a long workout in hours, like its entry and Trends', async () => {
+    const hike = buildEntry('activity', `${TODAY} 09:00`, { kind: 'hike', minutes: 135 });
+    expect(await readTile('activity', [hike])).toEqual(['2 h 15 m', 'Hike']);
+  });
+
   test('mood shows the mean of the day', async () => {
     const moods = [2, 5].map((mood) => buildEntry('mood', `${TODAY} 09:00`, { mood }));
-    expect(await readTile('mood', moods)).toEqual(['3.5 Good', '2 check-ins']);
+    expect(await readTile('mood', moods)).toEqual(['3.5 Good', 'Average of 2']);
   });
 
   test('activity shows steps on a day without a workout', async () => {
@@ -81,6 +102,18 @@ describe('tiles', () => {
   test('substances marks caffeine from cups as an estimate', async () => {
     const coffees = ['08:00', '14:10'].map((time) => buildEntry('substance', `${TODAY} ${time}`));
     expect(await readTile('substance', coffees)).toEqual(['≈190 mg', 'Caffeine, last at 14:10']);
+  });
+
+  test('substances says which substance its amount and time belong to', async () => {
+    const doses = [
+      buildEntry('substance', `${TODAY} 08:00`),
+      buildEntry('substance', `${TODAY} 18:00`, { kind: 'alcohol', unit: 'drink' }),
+    ];
+    expect(await readTile('substance', doses)).toEqual([
+      '≈95 mg',
+      'Caffeine, last at 08:00',
+      'Also: Alcohol',
+    ]);
   });
 
   test('substances names a medication', async () => {
@@ -111,12 +144,23 @@ describe('tiles', () => {
     expect(await readTile('weight', weights)).toEqual(['64.2 kg', expectedDetail]);
   });
 
-  test('cycle adds how late the period is', async () => {
-    expect(await readTile('cycle', [buildEntry('cycle', '2026-03-09 08:00')])).toEqual([
-      'Day 31',
-      'Luteal (estimated) · 3 days later than usual',
-    ]);
+  test('weight does not give a time to the mean of two weigh-ins', async () => {
+    const weights = [64, 65].map((valueKg) => buildEntry('weight', `${TODAY} 07:00`, { valueKg }));
+    expect(await readTile('weight', weights)).toEqual(['64.5 kg', 'Average of 2']);
   });
+
+  test.each([
+    ['2026-03-12', ['Day 28', 'Luteal (estimated)']],
+    ['2026-03-11', ['Day 29', 'Luteal (estimated)', 'Period is due']],
+    ['2026-03-08', ['Day 32', 'Luteal (estimated)', '3 days later than usual']],
+  ])(
+    'cycle counts lateness from the predicted day, after a start on %s',
+    async (date, expectedLines) => {
+      expect(await readTile('cycle', [buildEntry('cycle', `${date} 08:00`)])).toEqual(
+        expectedLines,
+      );
+    },
+  );
 
   test('agree with the complete daily values of the day detail', async () => {
     const services = await createFilledServices();
@@ -153,6 +197,16 @@ test('draws sleep and workouts as arcs, and other entries as dots', async () => 
     { type: 'sleep', startMinute: 1380, spanMinutes: 480 },
     { type: 'activity', startMinute: 1020, spanMinutes: 30 },
     { type: 'meal', startMinute: 480, spanMinutes: 0 },
+  ]);
+});
+
+test('draws typed water as a dot, and no reading from a wearable', async () => {
+  const samples = [
+    buildVitalSample('hydration', `${TODAY} 09:00`, 250),
+    buildVitalSample('hrv', `${TODAY} 03:00`, 50, { source: 'import' }),
+  ];
+  expect(listRingMarks(await loadDay([], samples))).toEqual([
+    { type: 'vitals', startMinute: 540, spanMinutes: 0 },
   ]);
 });
 

@@ -5,6 +5,7 @@ import {
   listVitalTotals,
 } from '../db/queries/daySummary';
 import { listLatestEntries } from '../db/queries/latestEntries';
+import { listUserEnteredSamples } from '../db/queries/userEnteredSamples';
 import { addDays, getRangeEndingOn, type LocalDate } from '../domain/dates/localDate';
 import { DAYS_PER_WEEK } from '../domain/dates/months';
 import { getLocalDate } from '../domain/dates/zonedTime';
@@ -26,6 +27,7 @@ export function loadDaySummary(
   const options = { isCycleIncluded: settingsStore.getValue().cycleEnabled };
   const stripWeek = getStripWeek(date, getLocalDate(clock.getNow()));
   const week = getRangeEndingOn(date, DAYS_PER_WEEK);
+  const dayRange = { startDate: date, endDate: date };
   const previousDate = addDays(date, -1);
 
   return database.runTransaction(async (transaction) => {
@@ -46,10 +48,9 @@ export function loadDaySummary(
       sleep,
       recentValues: buildDailyValues({ range: week, entries: weekEntries, dailyVitals }),
       latestVitals: await findLatestVitals(transaction, date),
+      typedSamples: await listUserEnteredSamples(transaction, dayRange),
       earlierWeight,
-      cycleHistory: options.isCycleIncluded
-        ? await loadCycleHistory(transaction, { startDate: date, endDate: date })
-        : null,
+      cycleHistory: options.isCycleIncluded ? await loadCycleHistory(transaction, dayRange) : null,
       loggedDates: await listLoggedDates(transaction, stripWeek, options),
     };
   });

@@ -34,6 +34,15 @@ describe('day detail', () => {
     expect(screen.getAllByTestId('entry.row.substance')).toHaveLength(2);
   });
 
+  test('charts the substance of its headline first', async () => {
+    const doses = [
+      buildEntry('substance', '2026-04-07 08:00'),
+      buildEntry('substance', '2026-04-08 18:00', { kind: 'alcohol', unit: 'drink' }),
+    ];
+    await renderAppWithEntries(doses, {}, '/metric/substance');
+    expect(screen.getByTestId('dayDetail.metric.alcoholDrinks')).toBeChecked();
+  });
+
   test('counts the recent days with bloating', async () => {
     const checks = [2, 0, 1].map((bloating, index) =>
       buildEntry('gut', `2026-04-0${6 + index} 08:00`, { bloating }),

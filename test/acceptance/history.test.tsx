@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { HISTORY_PAGE_SIZE } from '../../src/usecases/loadHistory';
 import { createTestServices } from '../helpers/createTestServices';
 import { buildEntry, buildVitalSample, storeEntries, storeVitalSamples } from '../helpers/records';
@@ -51,6 +51,13 @@ test('has no cycle entry or filter with cycle tracking off', async () => {
   expect(screen.queryByTestId('history.filter.cycle')).toBeNull();
 });
 
+test('drops its cycle entries as soon as cycle tracking is turned off', async () => {
+  const services = await openHistory({ cycleEnabled: true });
+  services.sqlFaults.fault.setValue('stallReads');
+  await act(() => services.settingsStore.update({ cycleEnabled: false }));
+  expect(listRowTypes()).not.toContain('cycle');
+});
+
 test('filters by type', async () => {
   await openHistory();
   await pressByTestId('history.filter.mood');
@@ -61,6 +68,15 @@ test('searches by text', async () => {
   await openHistory();
   await searchFor('LENTIL');
   expect(listRowTypes()).toEqual(['meal']);
+});
+
+test('closes the search on the back gesture', async () => {
+  const services = await openHistory();
+  await searchFor('lentil');
+  act(() => services.backGesture.performGesture());
+  await flushPendingWork();
+  expect(screen.queryByTestId('history.search')).toBeNull();
+  expect(listRowTypes()).toHaveLength(3);
 });
 
 test('leads from a search without matches back to everything', async () => {

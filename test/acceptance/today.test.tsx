@@ -101,6 +101,13 @@ describe('date switcher', () => {
     expect(screen.getByTestId('today.day.2026-04-08')).toBeChecked();
   });
 
+  test('returns to today on the back gesture', async () => {
+    const services = await renderAppWithEntries([], {}, '/?date=2026-04-05');
+    act(() => services.backGesture.performGesture());
+    await flushPendingWork();
+    expect(screen.getByTestId('today.day.2026-04-08')).toBeChecked();
+  });
+
   test('moves a week back on a swipe', async () => {
     await renderAppWithEntries();
     act(() => fireGestureHandler(getByGestureTestId('today.weekSwipe'), [{ translationX: 120 }]));

@@ -57,6 +57,13 @@ test('includes older days in a longer range', async () => {
   expect(screen.getByTestId('trends.average')).toHaveTextContent('2.6 of 5');
 });
 
+test('keeps the charted metric when the range changes', async () => {
+  const nights = [1, 2, 3].map((day) => buildEntry('sleep', `2026-03-0${day} 23:00`));
+  await openTrends([...MOODS, ...nights]);
+  await pressByTestId('trends.range.90');
+  expect(screen.getByTestId('trends.metric')).toHaveTextContent(/Mood/);
+});
+
 // This also fails if a chart-kit release changes the margin that the axes and cursor rely on.
 test('draws the line from corner to corner of the plot and breaks it at a gap', async () => {
   await openTrends(MOODS);

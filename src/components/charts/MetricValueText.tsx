@@ -5,14 +5,20 @@ import { FONT_FAMILIES, type ForegroundColor, type TextVariant } from '../../the
 import { AppText } from '../ui';
 
 interface MetricValueTextProps {
-  text: MetricText;
+  text: MetricText | null;
   variant: TextVariant;
   color?: ForegroundColor;
   testID?: string;
 }
 
-/** A value with its unit in smaller, muted type. */
+/** A value with its unit in smaller, muted type, or a dash if `text` is null. */
 export function MetricValueText({ text, ...props }: MetricValueTextProps): ReactNode {
+  if (!text)
+    return (
+      <AppText {...props} color="textMuted">
+        –
+      </AppText>
+    );
   return (
     <AppText {...props}>
       {text.amount}

@@ -45,7 +45,7 @@ export function CalendarDay(props: CalendarDayProps): ReactNode {
       testID={`cycle.day.${date}`}
       style={[styles.cell, isSelected && styles.selectedCell]}
     >
-      <View style={[styles.circle, mark && styles[mark]]}>
+      <View collapsable={false} style={[styles.circle, mark && styles[mark]]}>
         <AppText
           variant={date === today ? 'button' : 'body'}
           color={date > today ? 'textMuted' : 'text'}
@@ -55,7 +55,7 @@ export function CalendarDay(props: CalendarDayProps): ReactNode {
           {getDayOfMonth(date)}
         </AppText>
       </View>
-      <View style={[styles.dot, hasEntry && styles.period]} />
+      <View collapsable={false} style={[styles.dot, hasEntry && styles.period]} />
     </Touchable>
   );
 }

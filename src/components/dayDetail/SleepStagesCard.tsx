@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../domain/format/formatter';
 import type { SleepPeriod } from '../../domain/sleep/sleepPeriods';
-import { sumStageMinutes } from '../../domain/sleep/sleepStages';
+import { getStagePercent, sumStageMinutes } from '../../domain/sleep/sleepStages';
 import { SPACING, useColors } from '../../theme';
 import { AppText, Card, Divider, Row } from '../ui';
 import { Hypnogram } from './Hypnogram';
@@ -22,7 +22,7 @@ export function SleepStagesCard({ night }: { night: SleepPeriod }): ReactNode {
           <AppText style={styles.label}>{STAGE_STYLES[stage].label}</AppText>
           <AppText variant="bodyStrong">{formatDuration(stageMinutes[stage])}</AppText>
           <AppText variant="caption" color="textMuted" style={styles.share}>
-            {Math.round((100 * stageMinutes[stage]) / Math.max(1, night.sleepMinutes))}%
+            {getStagePercent(stageMinutes, stage)}%
           </AppText>
         </Row>
       ))}

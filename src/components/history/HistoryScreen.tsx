@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../context/FormatterContext';
+import { formatCount } from '../../domain/format/formatCount';
+import { useBackGesture } from '../../hooks/useBackGesture';
 import { useHistory } from '../../hooks/useHistory';
 import { useHistoryFilter } from '../../hooks/useHistoryFilter';
 import { SCREEN_MARGIN, SPACING } from '../../theme';
@@ -12,13 +14,14 @@ import { HistoryFilterChips } from './HistoryFilterChips';
 import { HistoryList } from './HistoryList';
 
 export function HistoryScreen(): ReactNode {
-  const { formatNumber, formatDate } = useFormatter();
+  const formatter = useFormatter();
   const { filter, searchInput, ...controls } = useHistoryFilter();
   const { query, recordCount } = useHistory(filter);
   const isSearchOpen = searchInput !== null;
-  const endDateLabel = filter.endDate && `Up to ${formatDate(filter.endDate, 'shortWithYear')}`;
-  const countLabel =
-    recordCount && `${formatNumber(recordCount)} ${recordCount === 1 ? 'entry' : 'entries'}`;
+  const endDateLabel =
+    filter.endDate && `Up to ${formatter.formatDate(filter.endDate, 'shortWithYear')}`;
+  const countLabel = recordCount && formatCount(recordCount, 'entry', formatter);
+  useBackGesture(isSearchOpen, () => controls.setSearchInput(null));
 
   const loadNextPage = (): void => {
     // Joins a running fetch: cancelling it would keep the rows from before an edit.

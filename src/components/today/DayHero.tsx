@@ -13,7 +13,7 @@ import { AppText, Card, Row } from '../ui';
 import { DayRing, RING_SIZE } from './DayRing';
 import { MOOD_PICKER_MIN_WIDTH, MoodPicker } from './MoodPicker';
 
-/** The narrowest card in which the faces fit beside the ring. */
+/** The narrowest card in which the faces fit beside the ring. A "412 dp" phone's card is 379.4. */
 const SIDE_BY_SIDE_WIDTH = RING_SIZE + MOOD_PICKER_MIN_WIDTH + 30;
 
 interface DayHeroProps {

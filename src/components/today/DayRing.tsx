@@ -9,7 +9,7 @@ import { FONT_FAMILIES, useColors } from '../../theme';
 import { getPointOnCircle } from '../charts/getPointOnCircle';
 import { AppText } from '../ui';
 
-export const RING_SIZE = 110;
+export const RING_SIZE = 108;
 const CENTER = RING_SIZE / 2;
 const TRACK_WIDTH = 9;
 const TRACK_RADIUS = CENTER - TRACK_WIDTH / 2 - 1;

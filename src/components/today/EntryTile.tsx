@@ -8,9 +8,9 @@ import { joinMetricText } from '../../domain/metrics/formatMetric';
 import { joinSummaryParts } from '../../domain/text/labels';
 import type { DaySummary } from '../../domain/today/daySummary';
 import { describeTile } from '../../domain/today/describeTile';
+import { MetricValueText } from '../charts/MetricValueText';
 import { Sparkline } from '../charts/Sparkline';
 import { AppText, Row } from '../ui';
-import { MetricValue } from './MetricValue';
 import { TileFrame } from './TileFrame';
 
 const EMPTY_PROMPTS: Record<EntryType, string> = {
@@ -58,26 +58,29 @@ export function EntryTile({ type, day, isCompact }: EntryTileProps): ReactNode {
         : { pathname: '/metric/[dimension]', params: { dimension: type, date } },
     );
   const detail = text?.detail ?? EMPTY_PROMPTS[type];
+  const details = text?.extraDetail ? [detail, text.extraDetail] : [detail];
 
   return (
     <TileFrame
       dimension={type}
-      spokenContent={`${text ? joinMetricText(text) : 'nothing logged'}, ${detail}`}
+      spokenContent={[text ? joinMetricText(text) : 'nothing logged', ...details].join(', ')}
       isCompact={isCompact}
       onOpen={text ? openDetail : openForm}
       onAdd={openForm}
     >
       <Row gap="xs" style={styles.valueRow}>
         <View style={styles.value}>
-          <MetricValue text={text} />
+          <MetricValueText text={text} variant="value" />
         </View>
         {text?.metricId && (
           <FittedSparkline values={getSeries(day.recentValues, text.metricId)} type={type} />
         )}
       </Row>
-      <AppText variant="caption" color="textMuted" numberOfLines={3}>
-        {keepShortPartsTogether(detail)}
-      </AppText>
+      {details.map((line, index) => (
+        <AppText key={index} variant="caption" color="textMuted" numberOfLines={3}>
+          {keepShortPartsTogether(line)}
+        </AppText>
+      ))}
     </TileFrame>
   );
 }

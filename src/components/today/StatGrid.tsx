@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Stat } from '../../domain/today/dayDetail';
 import { SPACING, useIsLargeText } from '../../theme';
+import { MetricValueText } from '../charts/MetricValueText';
 import { AppText } from '../ui';
-import { MetricValue } from './MetricValue';
 
 /** Labeled values in three columns, or in one at a large font scale. */
 export function StatGrid({ stats }: { stats: readonly Stat[] }): ReactNode {
@@ -15,7 +15,7 @@ export function StatGrid({ stats }: { stats: readonly Stat[] }): ReactNode {
           <AppText variant="caption" color="textMuted">
             {label}
           </AppText>
-          <MetricValue text={text} variant="button" />
+          <MetricValueText text={text} variant="button" />
         </View>
       ))}
     </View>

@@ -11,7 +11,7 @@ interface TileFrameProps {
   dimension: Dimension;
   /** What TalkBack reads after the dimension's name. */
   spokenContent: string;
-  /** Uses a smaller title, so that the longest one fits half of a 320 dp screen. */
+  /** Uses a smaller title, so that the longest one fits half of a narrow screen. */
   isCompact: boolean;
   onOpen: () => void;
   onAdd: () => void;
@@ -33,7 +33,14 @@ export function TileFrame(props: TileFrameProps): ReactNode {
       >
         <View style={[styles.title, isCompact && styles.compactTitle]}>
           <Icon name={DIMENSION_ICONS[dimension]} size={16} color={dimension} />
-          <AppText variant={isCompact ? 'captionStrong' : 'bodyStrong'}>{plural}</AppText>
+          <AppText
+            variant={isCompact ? 'captionStrong' : 'bodyStrong'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.titleText}
+          >
+            {plural}
+          </AppText>
         </View>
         {children}
       </Touchable>
@@ -67,8 +74,10 @@ const createStyles = (colors: Colors) =>
       alignItems: 'center',
       gap: SPACING.sm,
       minHeight: ADD_BUTTON_SIZE,
+      marginRight: ADD_BUTTON_SIZE,
       marginBottom: SPACING.sm,
     },
+    titleText: { flexShrink: 1 },
     compactTitle: { gap: SPACING.xs },
     addButton: { position: 'absolute', top: 3, right: 3 },
     compactAddButton: { right: 0 },

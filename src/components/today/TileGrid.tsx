@@ -7,7 +7,7 @@ import { EntryTile } from './EntryTile';
 import { VitalsTile } from './VitalsTile';
 
 const TILE_GAP = 10;
-const COMPACT_WIDTH = 328;
+const COMPACT_WIDTH = 340;
 
 /** Two columns, or one at a large font scale. An odd last tile and Vitals take a whole row. */
 export function TileGrid({ day, width }: { day: DaySummary; width: number }): ReactNode {

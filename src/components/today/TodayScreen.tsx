@@ -2,6 +2,7 @@ import { useScrollToTop } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View, type ScrollView } from 'react-native';
 import type { LocalDate } from '../../domain/dates/localDate';
+import { useBackGesture } from '../../hooks/useBackGesture';
 import { useDaySummary } from '../../hooks/useDaySummary';
 import { useHealthSync } from '../../hooks/useHealthSync';
 import { useSetting } from '../../hooks/useSettings';
@@ -33,6 +34,8 @@ export function TodayScreen({ date, onSelectDate }: TodayScreenProps): ReactNode
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
   const isToday = date === today;
+  const returnToToday = (): void => onSelectDate(today);
+  useBackGesture(!isToday, returnToToday);
 
   return (
     <Screen
@@ -51,10 +54,7 @@ export function TodayScreen({ date, onSelectDate }: TodayScreenProps): ReactNode
       }
       header={<TodayHeader date={date} today={today} onSelectDate={onSelectDate} />}
       overlay={
-        <FloatingButtons
-          date={date}
-          onReturnToToday={isToday ? undefined : () => onSelectDate(today)}
-        />
+        <FloatingButtons date={date} onReturnToToday={isToday ? undefined : returnToToday} />
       }
     >
       <WeekStrip

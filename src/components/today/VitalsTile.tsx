@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useFormatter } from '../../context/FormatterContext';
 import { getValueText, joinMetricText } from '../../domain/metrics/formatMetric';
 import { getDayValue, type DaySummary } from '../../domain/today/daySummary';
+import { MetricValueText } from '../charts/MetricValueText';
 import { AppText } from '../ui';
-import { MetricValue } from './MetricValue';
 import { StatGrid } from './StatGrid';
 import { TileFrame } from './TileFrame';
 
@@ -44,7 +44,7 @@ export function VitalsTile({ day, isCompact }: { day: DaySummary; isCompact: boo
     >
       {isEmpty ? (
         <>
-          <MetricValue text={null} />
+          <MetricValueText text={null} variant="value" />
           <AppText variant="caption" color="textMuted">
             {EMPTY_PROMPT}
           </AppText>

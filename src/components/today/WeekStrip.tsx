@@ -63,7 +63,7 @@ export function WeekStrip(props: WeekStripProps): ReactNode {
               >
                 {getDayOfMonth(date)}
               </AppText>
-              <View style={[styles.dot, isLogged && styles.filledDot]} />
+              <View collapsable={false} style={[styles.dot, isLogged && styles.filledDot]} />
             </Touchable>
           );
         })}

@@ -1,3 +1,4 @@
+import pluralize from 'pluralize';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -62,7 +63,7 @@ export function MetricPicker(props: MetricPickerProps): ReactNode {
           renderItem={({ metric, dayCount }) => (
             <ListRow
               title={metric.label}
-              subtitle={dayCount === 1 ? '1 day' : `${dayCount} days`}
+              subtitle={pluralize('day', dayCount, true)}
               maxLineCount={2}
               role="radio"
               aria-checked={metric.id === selectedId}

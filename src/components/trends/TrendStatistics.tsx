@@ -1,3 +1,4 @@
+import pluralize from 'pluralize';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../context/FormatterContext';
@@ -29,7 +30,7 @@ function listStatistics(
   if (kind === 'presence') {
     const countDays = (expectedValue: number): MetricText => {
       const dayCount = values.filter((value) => value === expectedValue).length;
-      return { amount: formatter.formatNumber(dayCount), unit: dayCount === 1 ? 'day' : 'days' };
+      return { amount: formatter.formatNumber(dayCount), unit: pluralize('day', dayCount) };
     };
     return [
       ['Share', { ...average, unit: '' }],

@@ -2,6 +2,7 @@ import { useRouter, useScrollToTop } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import { useFormatter } from '../../context/FormatterContext';
+import { hasEnoughData } from '../../domain/charts/trendModel';
 import {
   assignMetric,
   getDefaultMetricId,
@@ -30,6 +31,11 @@ export function TrendsScreen({ params }: { params: TrendParams }): ReactNode {
     metric: metricId ?? '',
     secondMetric: secondMetricId ?? '',
     days: String(dayCount),
+  };
+  const selectRange = (days: number): void => {
+    // The default metric depends on the range, so one that is on the chart becomes a choice.
+    const isCharted = metricId && query.data && hasEnoughData(query.data, metricId);
+    router.setParams({ ...(isCharted && shownParams), days: String(days) });
   };
 
   const scrollViewRef = useRef<ScrollView>(null);
@@ -62,7 +68,7 @@ export function TrendsScreen({ params }: { params: TrendParams }): ReactNode {
         label="Range"
         options={TREND_RANGES}
         value={dayCount}
-        onChange={(days) => router.setParams({ days: String(days) })}
+        onChange={selectRange}
         testID="trends.range"
       />
       <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>

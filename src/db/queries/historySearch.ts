@@ -1,7 +1,12 @@
 import { and, eq, inArray, or, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { DIMENSION_LABELS, ENTRY_TYPES, type EntryType } from '../../domain/dimensions';
 import { CYCLE_EVENT_KINDS } from '../../domain/entries/entryDetails';
-import { CYCLE_EVENT_LABELS, MOOD_LABELS } from '../../domain/entries/entryLabels';
+import {
+  BRISTOL_LABELS,
+  CYCLE_EVENT_LABELS,
+  MOOD_LABELS,
+  SEVERITY_LABELS,
+} from '../../domain/entries/entryLabels';
 import { getMetric } from '../../domain/metrics/metric';
 import { VITAL_METRICS } from '../../domain/vitals/vitalSample';
 import { containsText } from '../containsText';
@@ -10,11 +15,17 @@ import {
   cycleEvents,
   DETAIL_TABLES,
   entries,
+  gutChecks,
   meals,
   moods,
   substances,
 } from '../schema/entries';
 import { vitalSamples } from '../schema/vitals';
+
+const MOOD_SCORES = Object.keys(MOOD_LABELS).map(Number);
+const BRISTOL_TYPES = Object.keys(BRISTOL_LABELS).map(Number);
+/** Without 0, so that a search for a symptom does not find the check-ins that deny it. */
+const PRESENT_SEVERITIES = [1, 2, 3];
 
 /** Every word must match, and each can match another field. */
 function splitTerms(searchText: string): string[] {
@@ -58,8 +69,24 @@ function matchEntryTerm(term: string): SQL | undefined {
     ),
     hasDetails(
       'mood',
-      hasLabel(moods.mood, Object.keys(MOOD_LABELS).map(Number), (mood) => MOOD_LABELS[mood], term),
+      hasLabel(moods.mood, MOOD_SCORES, (mood) => MOOD_LABELS[mood], term),
       hasElement(moods.factors, term),
+    ),
+    hasDetails(
+      'gut',
+      hasLabel(gutChecks.bristol, BRISTOL_TYPES, (bristol) => `Type ${bristol}`, term),
+      hasLabel(
+        gutChecks.bloating,
+        PRESENT_SEVERITIES,
+        (level) => `${SEVERITY_LABELS[level]} bloating`,
+        term,
+      ),
+      hasLabel(
+        gutChecks.pain,
+        PRESENT_SEVERITIES,
+        (level) => `${SEVERITY_LABELS[level]} pain`,
+        term,
+      ),
     ),
     hasDetails('activity', hasText(activities.kind)),
     hasDetails(

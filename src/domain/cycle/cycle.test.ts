@@ -102,17 +102,17 @@ describe('phases', () => {
 
   test('stay luteal and count the late days after day L', () => {
     const history = buildCycleHistory(buildStarts(0));
-    expect(getCycleStatus(history, '2026-03-28')).toMatchObject({ lateDayCount: 0 });
+    expect(getCycleStatus(history, '2026-03-28')).toMatchObject({ excessDayCount: 0 });
     expect(getCycleStatus(history, '2026-03-31')).toEqual({
       cycleDay: 31,
       phase: 'luteal',
-      lateDayCount: 3,
+      excessDayCount: 3,
     });
   });
 
   test('have no late days once the cycle completes', () => {
     const history = buildCycleHistory(buildStarts(0, 33));
-    expect(getCycleStatus(history, '2026-03-31')).toMatchObject({ lateDayCount: 0 });
+    expect(getCycleStatus(history, '2026-03-31')).toMatchObject({ excessDayCount: 0 });
   });
 });
 

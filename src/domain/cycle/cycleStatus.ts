@@ -15,7 +15,7 @@ export interface CycleStatus {
    * The days past the usual length of a cycle with no actual length, otherwise 0. The phase of a
    * late day is too uncertain for patterns.
    */
-  lateDayCount: number;
+  excessDayCount: number;
 }
 
 /** Returns the length from which the cycle's phases are estimated. */
@@ -34,7 +34,7 @@ export function getCycleStatus(history: CycleHistory, localDate: LocalDate): Cyc
   return {
     cycleDay,
     phase: isBleeding ? 'menstrual' : estimatePhase(remainingDayCount),
-    lateDayCount: Math.max(0, -remainingDayCount),
+    excessDayCount: Math.max(0, -remainingDayCount),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { LocalDate } from '../dates/localDate';
 import {
+  getLocalDate,
   getMinuteOfDay,
   resolveWallClockTime,
   type GetOffsetMinutes,
@@ -21,8 +22,10 @@ export function createRepeatDraft(
   if (details.type === 'meal') Object.assign(details, { photoFileName: null, guidance: null });
   if (details.type === 'activity') details.steps = null;
 
-  const elapsedMinutes = details.type === 'activity' ? details.minutes : 0;
-  if (catchUpMinute === null && elapsedMinutes === 0) return { details, start: now };
-  const minuteOfDay = catchUpMinute ?? Math.max(0, getMinuteOfDay(now) - elapsedMinutes);
-  return { details, start: resolveWallClockTime(date, minuteOfDay, getOffsetMinutes) };
+  if (catchUpMinute !== null) {
+    return { details, start: resolveWallClockTime(date, catchUpMinute, getOffsetMinutes) };
+  }
+  if (details.type !== 'activity') return { details, start: now };
+  const startMinute = Math.max(0, getMinuteOfDay(now) - details.minutes);
+  return { details, start: resolveWallClockTime(getLocalDate(now), startMinute, getOffsetMinutes) };
 }

@@ -100,6 +100,14 @@ describe('time', () => {
     expect(getLoggedTimes(USUAL_ENTRIES, '17:40').Walk).toBe('17:10');
   });
 
+  test('of an activity logged now follows the clock past midnight', () => {
+    const template = buildEntry('activity', '2026-04-06 17:00');
+    const suggestion = { key: 'walk', template, catchUpMinute: null };
+    const now = clock.parseTime(`${TODAY} 00:40`);
+    const { start } = createRepeatDraft(suggestion, '2026-04-07', now, clock.getOffsetMinutes);
+    expect(start).toEqual(clock.parseTime(`${TODAY} 00:10`));
+  });
+
   test('is always on the chosen date and never in the future', () => {
     const dates = fc.constantFrom(TODAY, '2026-04-05', '2026-03-29');
     fc.assert(

@@ -75,7 +75,7 @@ export function buildDailyValues(input: DailyValuesInput): DailyValues {
   for (const date of dates) {
     const status = getCycleStatus(cycleHistory, date);
     // The phase of a late day is unknown until the cycle completes.
-    if (!status || status.lateDayCount > 0) continue;
+    if (!status || status.excessDayCount > 0) continue;
     aggregator.addValue(`phase.${status.phase}`, date, 1);
     phaseDates.add(date);
   }

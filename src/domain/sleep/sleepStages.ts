@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { sum } from 'simple-statistics';
 import { measureUnionMinutes, subtractIntervals, type Interval } from '../dates/intervals';
 import type { EntryOf } from '../entries/entry';
 import { SLEEP_STAGES, type SleepStage } from '../entries/entryDetails';
@@ -53,4 +54,9 @@ export function sumStageMinutes(stages: readonly StageInterval[]): StageMinutes 
     totals[stage] = Math.round(totals[stage] / millisecondsInMinute);
   }
   return totals;
+}
+
+/** Returns a stage's rounded share of the time that has stages, which can be less than the night. */
+export function getStagePercent(stageMinutes: StageMinutes, stage: SleepStage): number {
+  return Math.round((100 * stageMinutes[stage]) / Math.max(1, sum(Object.values(stageMinutes))));
 }

@@ -5,9 +5,9 @@ import { formatTag } from '../entries/entryLabels';
 import { formatDuration, type Formatter } from '../format/formatter';
 import { getSeries, summarizeSeries } from '../metrics/dailyValues';
 import { getValueText, type MetricText } from '../metrics/formatMetric';
-import { getMetric, getSubstanceMetricId, type MetricId } from '../metrics/metric';
+import { getMetric, type MetricId } from '../metrics/metric';
 import { deduplicateLabels } from '../text/labels';
-import { getDayValue, type DaySummary } from './daySummary';
+import { getDayValue, listSubstanceMetricIds, type DaySummary } from './daySummary';
 
 /** Cycle has a screen of its own. */
 export type DetailType = Exclude<EntryType, 'cycle'>;
@@ -33,10 +33,6 @@ const TREND_METRIC_IDS: Record<DetailType, [MetricId, ...MetricId[]]> = {
 
 export function isDetailType(value: unknown): value is DetailType {
   return value !== 'cycle' && ENTRY_TYPES.some((type) => type === value);
-}
-
-function listSubstanceMetricIds({ entries }: DaySummary): MetricId[] {
-  return [...new Set(filterEntriesByType(entries, 'substance').map(getSubstanceMetricId))];
 }
 
 /** Returns the type's default metric, and its others that have data in the last week. */

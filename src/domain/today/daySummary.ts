@@ -7,11 +7,11 @@ import {
   type LocalDate,
 } from '../dates/localDate';
 import { DAYS_PER_WEEK } from '../dates/months';
-import type { Entry, EntryOf } from '../entries/entry';
+import { filterEntriesByType, type Entry, type EntryOf } from '../entries/entry';
 import { getDailyValue, type DailyValues } from '../metrics/dailyValues';
-import type { MetricId } from '../metrics/metric';
+import { getSubstanceMetricId, type MetricId } from '../metrics/metric';
 import type { DailySleep } from '../sleep/dailySleep';
-import type { VitalMetric } from '../vitals/vitalSample';
+import type { VitalMetric, VitalSample } from '../vitals/vitalSample';
 
 /** Everything that Today and the day details show for one date. */
 export interface DaySummary {
@@ -22,6 +22,8 @@ export interface DaySummary {
   /** The seven days that end on `date`. For Today, the earlier six have sparkline metrics only. */
   recentValues: DailyValues;
   latestVitals: Partial<Record<VitalMetric, number>>;
+  /** The water and temperatures that the user typed. */
+  typedSamples: VitalSample[];
   /** The latest weigh-in at least a week before `date`. */
   earlierWeight: EntryOf<'weight'> | null;
   /** Null with cycle tracking off. */
@@ -32,6 +34,10 @@ export interface DaySummary {
 
 export function getDayValue({ recentValues, date }: DaySummary, id: MetricId): number | null {
   return getDailyValue(recentValues, id, date);
+}
+
+export function listSubstanceMetricIds({ entries }: DaySummary): MetricId[] {
+  return [...new Set(filterEntriesByType(entries, 'substance').map(getSubstanceMetricId))];
 }
 
 export function isDayEmpty({ entries, latestVitals }: DaySummary): boolean {

@@ -14,11 +14,15 @@ import {
   type MetricText,
 } from '../metrics/formatMetric';
 import { getMetric, getSubstanceMetricId, type MetricId } from '../metrics/metric';
+import { getStagePercent, sumStageMinutes } from '../sleep/sleepStages';
+import type { SleepPeriod } from '../sleep/sleepPeriods';
 import { deduplicateLabels, joinSummaryParts } from '../text/labels';
-import { getDayValue, type DaySummary } from './daySummary';
+import { getDayValue, listSubstanceMetricIds, type DaySummary } from './daySummary';
 
 export interface TileText extends MetricText {
   detail: string;
+  /** A second line below `detail`. */
+  extraDetail?: string | null;
   /** The metric that `amount` shows, for a sparkline or a trend. */
   metricId?: MetricId;
 }
@@ -26,23 +30,40 @@ export interface TileText extends MetricText {
 /** Returns null if the day has nothing for the tile. */
 type DescribeTile = (day: DaySummary, formatter: Formatter) => TileText | null;
 
-const describeSleep: DescribeTile = ({ sleep }, { formatTime }) => {
+function describeStageShares({ stages }: SleepPeriod): string | null {
+  const stageMinutes = sumStageMinutes(stages);
+  if (stageMinutes.deep + stageMinutes.rem === 0) return null;
+  return joinSummaryParts([
+    `Deep ${getStagePercent(stageMinutes, 'deep')}%`,
+    `REM ${getStagePercent(stageMinutes, 'rem')}%`,
+  ]);
+}
+
+const describeSleep: DescribeTile = ({ sleep }, formatter) => {
   if (!sleep) return null;
+  const { formatTime } = formatter;
   const { sleepMinutes, asleepMinutes, periods } = sleep;
-  const night = periods.find(({ isNap }) => !isNap);
-  const napCount = periods.filter(({ isNap }) => isNap).length;
+  const nights = periods.filter(({ isNap }) => !isNap);
+  const napCount = periods.length - nights.length;
+  // One night's times and stages would not describe a total that includes another.
+  const night = nights.length === 1 ? nights[0] : undefined;
   return {
-    amount: formatDuration(sleepMinutes),
-    unit: '',
+    ...getValueText('sleepMinutes', sleepMinutes, formatter),
     detail: joinSummaryParts([
       asleepMinutes === null
         ? night && `${formatTime(night.start)} to ${formatTime(night.end)}`
         : `${formatDuration(asleepMinutes)} asleep`,
+      nights.length > 1 && `In ${nights.length} parts`,
       napCount > 0 && pluralize('nap', napCount, true),
     ]),
+    extraDetail: night && describeStageShares(night),
     metricId: 'sleepMinutes',
   };
 };
+
+function describeAverage(entryCount: number): string | null {
+  return entryCount > 1 ? `Average of ${entryCount}` : null;
+}
 
 const describeMood: DescribeTile = (day, { formatNumber }) => {
   const mood = getDayValue(day, 'mood');
@@ -55,7 +76,7 @@ const describeMood: DescribeTile = (day, { formatNumber }) => {
   return {
     amount: formatNumber(mood, 1),
     unit: MOOD_LABELS[Math.round(mood)] ?? '',
-    detail: joinSummaryParts(ratings) || pluralize('check-in', checkInCount, true),
+    detail: joinSummaryParts(ratings) || describeAverage(checkInCount) || '1 check-in',
     metricId: 'mood',
   };
 };
@@ -78,8 +99,7 @@ const describeActivity: DescribeTile = (day, formatter) => {
     return { ...getValueText('steps', steps, formatter), detail: 'No workout', metricId: 'steps' };
   }
   return {
-    amount: formatter.formatNumber(getDayValue(day, 'activityMinutes') ?? 0),
-    unit: 'min',
+    ...getValueText('activityMinutes', getDayValue(day, 'activityMinutes') ?? 0, formatter),
     detail: joinSummaryParts([
       deduplicateLabels(kinds).join(', '),
       steps !== null && formatMetricValue('steps', steps, formatter),
@@ -96,7 +116,10 @@ const describeGut: DescribeTile = (day) => {
     bloating: getDayValue(day, 'bloating'),
     pain: getDayValue(day, 'gutPain'),
   });
-  if (!bristol) return { ...countCheckIns(checks.length), detail: symptoms };
+  if (!bristol) {
+    const unit = pluralize('check-in', checks.length);
+    return { amount: String(checks.length), unit, detail: symptoms };
+  }
   return {
     amount: `Type ${bristol}`,
     unit: '',
@@ -104,26 +127,24 @@ const describeGut: DescribeTile = (day) => {
   };
 };
 
-function countCheckIns(count: number): MetricText {
-  return { amount: String(count), unit: pluralize('check-in', count) };
-}
-
 /** Shows caffeine if there is any, else the day's first substance, and names the others. */
 const describeSubstances: DescribeTile = (day, formatter) => {
   const doses = filterEntriesByType(day.entries, 'substance');
   const mainDose = doses.find(({ kind }) => kind === 'caffeine') ?? doses[0];
   if (!mainDose) return null;
   const metricId = getSubstanceMetricId(mainDose);
-  const labels = deduplicateLabels(
-    [mainDose, ...doses].map((dose) => getMetric(getSubstanceMetricId(dose)).label),
-  );
+  const lastDose = doses.findLast((dose) => getSubstanceMetricId(dose) === metricId) ?? mainDose;
+  const otherLabels = listSubstanceMetricIds(day)
+    .filter((id) => id !== metricId)
+    .map((id) => getMetric(id).label);
   const { amount, unit } = getValueText(metricId, getDayValue(day, metricId) ?? 0, formatter);
   const isEstimate = doses.some((dose) => dose.unit === 'cup');
-  const lastTime = formatter.formatTime(getStartTime(doses.at(-1) ?? mainDose));
+  const lastTime = formatter.formatTime(getStartTime(lastDose));
   return {
     amount: isEstimate ? `≈${amount}` : amount,
     unit,
-    detail: labels.length > 1 ? joinSummaryParts(labels) : `${labels[0]}, last at ${lastTime}`,
+    detail: `${getMetric(metricId).label}, last at ${lastTime}`,
+    extraDetail: otherLabels.length > 0 ? `Also: ${otherLabels.join(', ')}` : null,
     metricId,
   };
 };
@@ -134,19 +155,21 @@ const describeCycle: DescribeTile = ({ cycleHistory, date }) => {
   return {
     amount: `Day ${status.cycleDay}`,
     unit: '',
-    detail: joinSummaryParts([describePhase(status), describeLateness(status)]),
+    detail: describePhase(status),
+    extraDetail: describeLateness(status),
   };
 };
 
 const describeWeight: DescribeTile = (day, formatter) => {
   const weightKg = getDayValue(day, 'weightKg');
-  const lastWeighIn = filterEntriesByType(day.entries, 'weight').at(-1);
-  if (weightKg === null || !lastWeighIn) return null;
+  const weighIns = filterEntriesByType(day.entries, 'weight');
+  if (weightKg === null || !weighIns[0]) return null;
   return {
     ...getValueText('weightKg', weightKg, formatter),
     detail:
       describeWeightChange(day, weightKg, formatter) ??
-      `At ${formatter.formatTime(getStartTime(lastWeighIn))}`,
+      describeAverage(weighIns.length) ??
+      `At ${formatter.formatTime(getStartTime(weighIns[0]))}`,
     metricId: 'weightKg',
   };
 };

@@ -1,22 +1,20 @@
 import { minutesInDay } from 'date-fns/constants';
 import { getMinuteOfDay } from '../dates/zonedTime';
-import type { EntryType } from '../dimensions';
+import type { Dimension } from '../dimensions';
 import { getStartTime } from '../entries/entry';
+import { getSampleTime } from '../vitals/vitalSample';
 import type { DaySummary } from './daySummary';
 
 /** A mark on the 24-hour ring: an arc, or a dot if `spanMinutes` is 0. */
 export interface RingMark {
-  type: EntryType;
+  type: Dimension;
   startMinute: number;
   /** Below a full day, so that an arc's two ends differ. */
   spanMinutes: number;
 }
 
-/** Returns one mark per night, nap and other entry, with the arcs first. */
-export function listRingMarks({
-  sleep,
-  entries,
-}: Pick<DaySummary, 'sleep' | 'entries'>): RingMark[] {
+/** Returns one mark per night, nap, other entry and typed sample, with the arcs first. */
+export function listRingMarks({ sleep, entries, typedSamples }: DaySummary): RingMark[] {
   const sleepMarks = (sleep?.periods ?? []).map(({ start, end }): RingMark => {
     const startMinute = getMinuteOfDay(start);
     const spanMinutes = (getMinuteOfDay(end) - startMinute + minutesInDay) % minutesInDay;
@@ -29,5 +27,12 @@ export function listRingMarks({
       startMinute: getMinuteOfDay(getStartTime(entry)),
       spanMinutes: entry.type === 'activity' ? Math.min(entry.minutes, minutesInDay - 1) : 0,
     }));
-  return [...sleepMarks, ...otherMarks].sort((a, b) => b.spanMinutes - a.spanMinutes);
+  const sampleMarks = typedSamples.map((sample): RingMark => ({
+    type: 'vitals',
+    startMinute: getMinuteOfDay(getSampleTime(sample)),
+    spanMinutes: 0,
+  }));
+  return [...sleepMarks, ...otherMarks, ...sampleMarks].sort(
+    (a, b) => b.spanMinutes - a.spanMinutes,
+  );
 }

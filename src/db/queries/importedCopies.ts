@@ -11,6 +11,7 @@ import { isInList } from '../isInList';
 import { entries } from '../schema/entries';
 import { recordLinks } from '../schema/healthSync';
 import { vitalSamples } from '../schema/vitals';
+import { selectRows, type RowSelection } from '../selectRows';
 import { upsertRows } from '../upsertRows';
 import { deleteEntries, selectEntries, upsertEntries } from './entries';
 import { deleteVitalSamples, upsertVitalSamples } from './vitalSamples';
@@ -46,15 +47,11 @@ function describeStorage(type: HealthType): {
 function selectCopies(
   transaction: Transaction,
   type: HealthType,
-  { where, orderBy = [], limit = -1 }: { where: SQL | undefined; orderBy?: SQL[]; limit?: number },
+  selection: RowSelection,
 ): Promise<ImportedCopy[]> {
-  if (isStoredAsEntry(type)) return selectEntries(transaction, { where, orderBy, limit });
-  return transaction
-    .select()
-    .from(vitalSamples)
-    .where(where)
-    .orderBy(...orderBy)
-    .limit(limit);
+  return isStoredAsEntry(type)
+    ? selectEntries(transaction, selection)
+    : selectRows(transaction, vitalSamples, selection);
 }
 
 /** Returns the stored copies that have one of copyIds or start with one of incomingCopies. */

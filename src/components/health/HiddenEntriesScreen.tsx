@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { useFormatter } from '../../context/FormatterContext';
-import { getDisplayTime, type Entry } from '../../domain/entries/entry';
+import type { Entry } from '../../domain/entries/entry';
 import { summarizeEntry } from '../../domain/entries/summarizeEntry';
-import { formatDayAndTime } from '../../domain/health/describeImports';
-import { getSourceAppName } from '../../domain/health/sourceApps';
-import { joinSummaryParts } from '../../domain/text/labels';
+import { describeCopy } from '../../domain/health/describeImports';
 import { useAnnotateEntry, useHiddenEntries } from '../../hooks/health/useImports';
 import { useToday } from '../../hooks/useToday';
 import { Footnote } from '../settings/Footnote';
@@ -27,10 +25,7 @@ function HiddenEntryList({ entries }: { entries: Entry[] }): ReactNode {
     <ListGroup>
       {entries.map((entry) => {
         const { title } = summarizeEntry(entry, formatter);
-        const subtitle = joinSummaryParts([
-          formatDayAndTime(getDisplayTime(entry), today, formatter),
-          getSourceAppName(entry.dataOrigin),
-        ]);
+        const subtitle = describeCopy(entry, today, formatter);
         return (
           <ListRow
             key={entry.id}

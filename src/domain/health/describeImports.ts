@@ -1,6 +1,7 @@
 import type { LocalDate } from '../dates/localDate';
 import { getLocalDate, type ZonedTime } from '../dates/zonedTime';
 import { getDisplayTime } from '../entries/entry';
+import { formatCount } from '../format/formatCount';
 import type { Formatter } from '../format/formatter';
 import { joinSummaryParts } from '../text/labels';
 import { getSampleTime } from '../vitals/vitalSample';
@@ -25,22 +26,25 @@ function formatCopyTime(copy: ImportedCopy, today: LocalDate, formatter: Formatt
   return formatDayAndTime(time, today, formatter);
 }
 
-/** "Fitbit · Today, 06:10", with a second line if records were skipped. */
+/** "Fitbit · Today, 06:10". */
+export function describeCopy(copy: ImportedCopy, today: LocalDate, formatter: Formatter): string {
+  return joinSummaryParts([
+    getSourceAppName(copy.dataOrigin),
+    formatCopyTime(copy, today, formatter),
+  ]);
+}
+
+/** Describes the latest copy, with a second line if records were skipped. */
 export function describeTypeSummary(
   { latestCopy, skippedCounts: { implausible, unreadable } }: TypeSummary,
   today: LocalDate,
   formatter: Formatter,
 ): string {
-  const formatCount = (count: number, noun: string): string =>
-    `${formatter.formatNumber(count)} ${noun}${count === 1 ? '' : 's'} skipped`;
   const skippedText = joinSummaryParts([
-    implausible > 0 && formatCount(implausible, 'implausible record'),
-    unreadable > 0 && formatCount(unreadable, 'unreadable day'),
+    implausible > 0 && `${formatCount(implausible, 'implausible record', formatter)} skipped`,
+    unreadable > 0 && `${formatCount(unreadable, 'unreadable day', formatter)} skipped`,
   ]);
   if (!latestCopy) return skippedText || 'No app has shared this';
-  const latestText = joinSummaryParts([
-    getSourceAppName(latestCopy.dataOrigin),
-    formatCopyTime(latestCopy, today, formatter),
-  ]);
+  const latestText = describeCopy(latestCopy, today, formatter);
   return skippedText ? `${latestText}\n${skippedText}` : latestText;
 }

@@ -1,5 +1,4 @@
 const NAMES_BY_PACKAGE = new Map([
-  ['android', 'This phone'],
   ['com.dexcom.g6', 'Dexcom G6'],
   ['com.dexcom.g7', 'Dexcom G7'],
   ['com.cronometer.android.gold', 'Cronometer'],
@@ -26,7 +25,21 @@ const NAMES_BY_PACKAGE = new Map([
   ['tk.glucodata', 'Juggluco'],
 ]);
 
+/** Android attributes its own step counter to `android`, or to a package with a per-device suffix. */
+function isPhoneOrigin(dataOrigin: string): boolean {
+  return dataOrigin === 'android' || dataOrigin.startsWith('com.android.healthconnect.phone');
+}
+
 /** Returns the name by which people know the app, or else its package name. */
 export function getSourceAppName(dataOrigin: string | null): string {
-  return dataOrigin ? (NAMES_BY_PACKAGE.get(dataOrigin) ?? dataOrigin) : 'Health Connect';
+  if (!dataOrigin) return 'Health Connect';
+  return isPhoneOrigin(dataOrigin)
+    ? 'This phone'
+    : (NAMES_BY_PACKAGE.get(dataOrigin) ?? dataOrigin);
+}
+
+/** Returns the origin to name for an aggregate: any app before the phone's own counter. */
+export function selectMainOrigin(dataOrigins: readonly string[]): string | null {
+  const sortedOrigins = [...dataOrigins].sort();
+  return sortedOrigins.find((origin) => !isPhoneOrigin(origin)) ?? sortedOrigins[0] ?? null;
 }

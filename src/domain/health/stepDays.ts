@@ -1,4 +1,4 @@
-import { listDates, type LocalDate } from '../dates/localDate';
+import { addDays, listDates, type LocalDate } from '../dates/localDate';
 import {
   getLocalDate,
   resolveWallClockTime,
@@ -7,7 +7,7 @@ import {
   type ZonedTime,
 } from '../dates/zonedTime';
 import type { VitalSample } from '../vitals/vitalSample';
-import { getLastTime, resolveHubTime, type HubRecord, type TimeWindow } from './hubRecord';
+import { getLastTime, resolveHubTime, type HubRecord } from './hubRecord';
 import { getRangeWindow } from './syncState';
 
 export interface StepDay {
@@ -37,25 +37,39 @@ export function listStepDays(
   return [...daysByDate.values()];
 }
 
-/**
- * Returns the day's midnight and its window to the next midnight, which may lie in the future.
- * The device's zone applies if it had the day's offset, so that a DST day has 23 or 25 hours.
- */
-export function resolveStepDay(
+/** The device's zone applies if it had the day's offset, so that a DST day has 23 or 25 hours. */
+function selectZone(
   { localDate, offsetMinutes }: StepDay,
   getDeviceOffsetMinutes: GetOffsetMinutes,
-): { midnight: ZonedTime; window: TimeWindow } {
+): GetOffsetMinutes {
   const range = { startDate: localDate, endDate: localDate };
   const { startAt, endAt } = getRangeWindow(range, getDeviceOffsetMinutes);
   const deviceOffsets = [startAt, endAt].map((bound) => getDeviceOffsetMinutes(Date.parse(bound)));
-  const getOffsetMinutes =
-    offsetMinutes === null || deviceOffsets.includes(offsetMinutes)
-      ? getDeviceOffsetMinutes
-      : () => offsetMinutes;
-  return {
-    midnight: resolveWallClockTime(localDate, 0, getOffsetMinutes),
-    window: getRangeWindow(range, getOffsetMinutes),
-  };
+  return offsetMinutes === null || deviceOffsets.includes(offsetMinutes)
+    ? getDeviceOffsetMinutes
+    : () => offsetMinutes;
+}
+
+/**
+ * Returns the day's start and end, which may lie in the future. A day ends where nextDay starts,
+ * so that a change of zone neither drops steps nor counts them on both days.
+ */
+export function resolveStepDay(
+  day: StepDay,
+  nextDay: StepDay | undefined,
+  today: LocalDate,
+  getDeviceOffsetMinutes: GetOffsetMinutes,
+): { midnight: ZonedTime; endAt: Instant } {
+  const zone = selectZone(day, getDeviceOffsetMinutes);
+  const midnight = resolveWallClockTime(day.localDate, 0, zone);
+  const getEndAt = (endZone: GetOffsetMinutes): Instant =>
+    resolveWallClockTime(addDays(day.localDate, 1), 0, endZone).instant;
+  if (nextDay) return { midnight, endAt: getEndAt(selectZone(nextDay, getDeviceOffsetMinutes)) };
+
+  // After travel to the west, today continues past its original end.
+  const [ownEndAt, deviceEndAt] = [getEndAt(zone), getEndAt(getDeviceOffsetMinutes)];
+  const isExtended = day.localDate === today && deviceEndAt > ownEndAt;
+  return { midnight, endAt: isExtended ? deviceEndAt : ownEndAt };
 }
 
 /**

@@ -1,6 +1,8 @@
 import { replaceSkippedRecords, type SkippedRecord } from '../../db/queries/syncStates';
 import { listVitalSamples, upsertVitalSamples } from '../../db/queries/vitalSamples';
-import type { DateRange } from '../../domain/dates/localDate';
+import { addDays, type DateRange } from '../../domain/dates/localDate';
+import { getLocalDate } from '../../domain/dates/zonedTime';
+import { selectMainOrigin } from '../../domain/health/sourceApps';
 import {
   getStepsId,
   resolveStepDay,
@@ -25,19 +27,22 @@ export function listStoredSteps(context: SyncContext, range: DateRange): Promise
 async function readStepTotal(
   { healthHub, clock, signal }: SyncContext,
   day: StepDay,
+  nextDay: StepDay | undefined,
 ): Promise<VitalSample | SkippedRecord['reason'] | null> {
-  const now = clock.getNow().instant;
-  const { midnight, window } = resolveStepDay(day, clock.getOffsetMinutes);
-  if (midnight.instant > now) return null;
+  const now = clock.getNow();
+  const today = getLocalDate(now);
+  const { midnight, endAt } = resolveStepDay(day, nextDay, today, clock.getOffsetMinutes);
+  if (midnight.instant > now.instant) return null;
+  const window = { startAt: midnight.instant, endAt };
   try {
     const { count, dataOrigins } = await callHub(signal, () => healthHub.aggregateSteps(window));
     if (count === 0) return null;
     if (!isPlausibleVitalValue('steps', count)) return 'implausible';
     const id = getStepsId(day.localDate);
-    // Origins have no order. The phone's own counter, `android`, sorts before any wearable's app.
-    const dataOrigin = [...dataOrigins].sort().at(-1) ?? null;
+    const dataOrigin = selectMainOrigin(dataOrigins);
     const origin = { source: 'import', externalId: id, dataOrigin } as const;
-    return createVitalSample({ ...origin, metric: 'steps', value: count, time: midnight }, id, now);
+    const draft = { ...origin, metric: 'steps', value: count, time: midnight } as const;
+    return createVitalSample(draft, id, now.instant);
   } catch (error) {
     if (hasHubErrorReason(error, 'invalidRecord')) return 'unreadable';
     throw error;
@@ -49,19 +54,22 @@ export async function readStepTotals(
   context: SyncContext,
   days: readonly StepDay[],
 ): Promise<WritePage> {
-  const offsetsByDate = new Map(days.map((day) => [day.localDate, day.offsetMinutes]));
-  const dates = [...offsetsByDate.keys()].sort();
-  const range = { startDate: dates[0] ?? '', endDate: dates.at(-1) ?? '' };
-  const storedSamples = await listStoredSteps(context, range);
-  for (const sample of storedSamples) offsetsByDate.set(sample.localDate, sample.offsetMinutes);
+  const dates = [...new Set(days.map(({ localDate }) => localDate))].sort();
+  const [startDate, lastDate] = [dates[0], dates.at(-1)];
+  if (!startDate || !lastDate) return async () => undefined;
+  const storedSamples = await listStoredSteps(context, {
+    startDate,
+    endDate: addDays(lastDate, 1),
+  });
   const storedSamplesById = new Map(storedSamples.map((sample) => [sample.id, sample]));
+  const daysByDate = new Map([...days, ...storedSamples].map((day) => [day.localDate, day]));
   const firstSyncAt = (await loadSyncState(context))?.firstSyncAt ?? '';
 
   const changedSamples: VitalSample[] = [];
   const skippedDays: SkippedRecord[] = [];
-  for (const localDate of dates) {
-    const offsetMinutes = offsetsByDate.get(localDate) ?? null;
-    const total = await readStepTotal(context, { localDate, offsetMinutes });
+  for (const [localDate, day] of daysByDate) {
+    if (!dates.includes(localDate)) continue;
+    const total = await readStepTotal(context, day, daysByDate.get(addDays(localDate, 1)));
     if (typeof total === 'string') {
       skippedDays.push({ id: getStepsId(localDate), type: 'steps', reason: total });
     } else if (total && shouldStoreTotal(total, storedSamplesById.get(total.id), firstSyncAt)) {

@@ -15,12 +15,12 @@ export interface RowSelection {
 export async function selectRows<Table extends SQLiteTable>(
   transaction: Transaction,
   table: Table,
-  { where = sql`true`, orderBy, limit }: RowSelection,
+  { where = sql`true`, orderBy = [], limit }: RowSelection,
 ): Promise<Table['$inferSelect'][]> {
   const columns = Object.entries(getTableColumns(table));
   const selectList = sql.raw(columns.map(([, column]) => `"${column.name}"`).join(', '));
   const query = sql`select ${selectList} from ${table} where ${where}`;
-  if (orderBy) query.append(sql` order by ${sql.join(orderBy, sql`, `)}`);
+  if (orderBy.length > 0) query.append(sql` order by ${sql.join(orderBy, sql`, `)}`);
   if (limit !== undefined) query.append(sql` limit ${limit}`);
 
   return (await transaction.values(query)).map((values) => {

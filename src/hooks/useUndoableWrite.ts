@@ -32,6 +32,7 @@ export function useUndoableWrite<Input>(
   const runUndo = async (undoWrite: UndoWrite): Promise<void> => {
     try {
       await undoWrite();
+      showToast({ message: 'Undone' });
     } catch {
       const action = { label: 'Try again', onPress: () => void runUndo(undoWrite) };
       showToast({ tone: 'error', message: "Couldn't undo that.", action });

@@ -1,7 +1,7 @@
 import { createTestServices, type TestServices } from '../../test/helpers/createTestServices';
 import { listFullScans, listQueryPlanSteps } from '../../test/helpers/queryPlans';
 import { buildEntry, listStoredEntries, storeEntries } from '../../test/helpers/records';
-import { listRecentEntries } from '../db/queries/recentEntries';
+import { listLatestEntries } from '../db/queries/latestEntries';
 import { getStartTime, type EntryOf } from '../domain/entries/entry';
 import { mealSchema } from '../domain/entries/entryDetails';
 import { deleteOrphanedPhotos } from './deleteOrphanedPhotos';
@@ -129,9 +129,11 @@ test('saves without scanning a table', async () => {
 
 test('reads recent entries in index order, without sorting', async () => {
   const steps = await listQueryPlanSteps(services, () =>
-    services.database.runTransaction((transaction) => listRecentEntries(transaction, 'meal')),
+    services.database.runTransaction((transaction) =>
+      listLatestEntries(transaction, 'meal', '2026-04-08', 200),
+    ),
   );
 
-  expect(steps).toContain('SEARCH entries USING INDEX entries_by_type (type=?)');
+  expect(steps).toContain('SEARCH entries USING INDEX entries_by_type (type=? AND local_date<?)');
   expect(steps.join()).not.toContain('TEMP B-TREE');
 });

@@ -48,9 +48,8 @@ test('activity form', async ({ page }) => {
 test('substance form', async ({ page }) => {
   await openForm(page, 'substance');
   await captureState(page, 'form-substance');
-  await pressControls(page, 'substance.kind.other', 'form.time');
+  await pressControls(page, 'substance.kind.other', 'form.date');
   await answerPicker(page, '2026-04-09');
-  await answerPicker(page, '08:00');
   await pressControls(page, 'form.save');
   await captureState(page, 'form-substance-error', page.getByText('Name this substance.'));
 });

@@ -41,7 +41,7 @@ export function EntryRow({ entry }: { entry: Entry }): ReactNode {
           </AppText>
         </Row>
       }
-      onPress={() => router.push({ pathname: '/entry/[id]', params: { id: entry.id } })}
+      onPress={() => router.navigate({ pathname: '/entry/[id]', params: { id: entry.id } })}
       testID={`entry.row.${entry.type}`}
     />
   );

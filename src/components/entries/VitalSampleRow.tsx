@@ -24,7 +24,7 @@ export function VitalSampleRow({ sample }: { sample: VitalSample }): ReactNode {
           {time}
         </AppText>
       }
-      onPress={() => router.push({ pathname: '/entry/vital', params: { id: sample.id } })}
+      onPress={() => router.navigate({ pathname: '/entry/vital', params: { id: sample.id } })}
       testID="entry.row.vitals"
     />
   );

@@ -1,13 +1,18 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { addMinutes } from '../../domain/dates/zonedTime';
 import { ACTIVITY_INTENSITIES } from '../../domain/entries/entryDetails';
 import {
   createActivityFormSchema,
   createActivityFormValues,
   DEFAULT_ACTIVITY_MINUTES,
+  parseActivityMinutes,
+  suggestActivityStart,
 } from '../../domain/forms/activityForm';
 import type { EntryFormContext } from '../../domain/forms/entryForm';
 import { capitalizeLabel } from '../../domain/text/labels';
 import { useRecordForm } from '../../hooks/useRecordForm';
+import { useSuggestedValue } from '../../hooks/useSuggestedValue';
 import { AppText, Card } from '../ui';
 import { EntryFormScreen } from './EntryFormScreen';
 import { ChoiceTiles } from './fields/ChoiceTiles';
@@ -27,10 +32,20 @@ const INTENSITY_OPTIONS = ACTIVITY_INTENSITIES.map((value) => ({
 }));
 
 export function ActivityForm({ context }: { context: EntryFormContext<'activity'> }): ReactNode {
+  const { entry, defaultTime, formatter } = context;
   const form = useRecordForm(createActivityFormSchema, () => createActivityFormValues(context));
   const { control } = form;
+  const [start, minutesText] = useWatch({ control, name: ['start', 'details.minutes'] });
+  const minutes = parseActivityMinutes(minutesText);
+  const end = { ...start, instant: addMinutes(start.instant, minutes ?? 0) };
+  useSuggestedValue(
+    form,
+    'start',
+    entry || !minutes ? null : suggestActivityStart(defaultTime, minutes),
+  );
+
   return (
-    <EntryFormScreen form={form} entry={context.entry} header={<TimeHeader title="Activity" />}>
+    <EntryFormScreen form={form} entry={entry} header={<TimeHeader title="Activity" />}>
       <FormField control={control} name="details.kind">
         {(field) => (
           <TagPicker
@@ -55,6 +70,9 @@ export function ActivityForm({ context }: { context: EntryFormContext<'activity'
               color="activity"
               testID="activity.minutes"
             />
+            <AppText variant="caption" color="textMuted" isCentered testID="activity.times">
+              {formatter.formatTime(start)} to {formatter.formatTime(end)}
+            </AppText>
             <ChoiceTiles
               {...field}
               label="Common durations"

@@ -1,9 +1,16 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { getLocalDate } from '../../domain/dates/zonedTime';
 import { CYCLE_EVENT_KINDS, type CycleEventKind } from '../../domain/entries/entryDetails';
 import { CYCLE_EVENT_LABELS, FLOW_LABELS } from '../../domain/entries/entryLabels';
-import { createCycleFormSchema, createCycleFormValues } from '../../domain/forms/cycleForm';
+import {
+  createCycleFormSchema,
+  createCycleFormValues,
+  suggestCycleEventKind,
+} from '../../domain/forms/cycleForm';
 import type { EntryFormContext } from '../../domain/forms/entryForm';
 import { useRecordForm } from '../../hooks/useRecordForm';
+import { useSuggestedValue } from '../../hooks/useSuggestedValue';
 import type { IconName } from '../../theme';
 import { AppText, Card, FieldError, Icon, Section } from '../ui';
 import { EntryFormScreen } from './EntryFormScreen';
@@ -35,6 +42,10 @@ export function CycleForm({ context, defaultKind }: CycleFormProps): ReactNode {
     createCycleFormValues(context, defaultKind),
   );
   const { control } = form;
+  const [start, flow] = useWatch({ control, name: ['start', 'details.flow'] });
+  const suggestedKind = suggestCycleEventKind(context.recentEntries, getLocalDate(start), flow);
+  useSuggestedValue(form, 'details.kind', context.entry || defaultKind ? null : suggestedKind);
+
   return (
     <EntryFormScreen form={form} entry={context.entry} header={<TimeHeader title="Cycle" />}>
       <FormField control={control} name="details.kind">
@@ -63,7 +74,7 @@ export function CycleForm({ context, defaultKind }: CycleFormProps): ReactNode {
               onClear={() => field.onChange(null)}
               color="cycle"
               minTileWidth={60}
-              renderPicture={(flow, color) => <FlowDrawing flow={flow} color={color} />}
+              renderPicture={(level, color) => <FlowDrawing flow={level} color={color} />}
               testID="cycle.flow"
             />
             <FieldError message={field.error} />

@@ -31,7 +31,7 @@ export function FormField<Values extends FieldValues, Name extends FieldPath<Val
   children,
 }: FormFieldProps<Values, Name, Draft>): ReactNode {
   const {
-    field: { ref: registerHandle, value, onChange },
+    field: { ref: registerHandle, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
   const scrollToView = useContext(ScrollToViewContext);
@@ -42,9 +42,15 @@ export function FormField<Values extends FieldValues, Name extends FieldPath<Val
     focus: () => viewRef.current && scrollToView?.(viewRef.current),
   }));
 
+  const changeValue = (newValue: FieldPathValue<Values, Name>): void => {
+    onChange(newValue);
+    // Marks the field as touched, after which `useSuggestedValue` leaves it alone.
+    onBlur();
+  };
+
   return (
     <View ref={viewRef} collapsable={false} style={styles.field}>
-      {children({ value, onChange, error: error?.message })}
+      {children({ value, onChange: changeValue, error: error?.message })}
     </View>
   );
 }

@@ -1,47 +1,30 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGoBack } from '../../hooks/useGoBack';
-import { MIN_TOUCH_TARGET, RADIUS, SCREEN_MARGIN, SPACING, useColors } from '../../theme';
-import { AppText, FieldError, Icon, IconButton, Row, Touchable } from '../ui';
+import { SCREEN_MARGIN, SPACING } from '../../theme';
+import { AppText, FieldError, IconButton, Row } from '../ui';
+import { MAX_HEADER_FONT_SCALE } from './HeaderButtons';
 
-const MAX_FONT_SCALE = 1.3;
-
-export interface TimeControl {
-  label: string;
-  icon: 'time-outline' | 'calendar-outline';
-  onPress: () => void;
+interface FormHeaderProps {
+  title: string;
   error?: string;
+  /** The date and time buttons. They move to a second line where the title leaves no room. */
+  children: ReactNode;
 }
 
-/** A form's title and time. The time moves to a second line where both do not fit. */
-export function FormHeader({ title, time }: { title: string; time: TimeControl }): ReactNode {
-  const colors = useColors();
-  const color = time.error ? 'danger' : 'text';
-  const borderColor = time.error ? colors.danger : colors.surfaceRaised;
+export function FormHeader({ title, error, children }: FormHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       <Row isSpread isWrapping style={styles.row}>
         <Row style={styles.title}>
           <IconButton icon="close" label="Close" onPress={useGoBack()} testID="header.back" />
-          <AppText variant="value" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText variant="value" role="heading" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {title}
           </AppText>
         </Row>
-        <Touchable
-          label={`${time.label}. Change`}
-          onPress={time.onPress}
-          testID="form.time"
-          style={styles.touchTarget}
-        >
-          <View style={[styles.pill, { backgroundColor: colors.surfaceRaised, borderColor }]}>
-            <Icon name={time.icon} size={16} color={color} />
-            <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {time.label}
-            </AppText>
-          </View>
-        </Touchable>
+        <Row style={styles.buttons}>{children}</Row>
       </Row>
-      <FieldError message={time.error} />
+      <FieldError message={error} />
     </View>
   );
 }
@@ -55,14 +38,5 @@ const styles = StyleSheet.create({
   },
   row: { rowGap: 0 },
   title: { marginLeft: -SPACING.xs },
-  touchTarget: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', borderRadius: RADIUS.pill },
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    minHeight: 40,
-    paddingHorizontal: SPACING.md,
-    borderWidth: 1.5,
-    borderRadius: RADIUS.pill,
-  },
+  buttons: { gap: 2 },
 });

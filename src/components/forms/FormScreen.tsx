@@ -1,7 +1,8 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useToastStore } from '../../context/ToastContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useGoBack } from '../../hooks/useGoBack';
 import type { RecordForm } from '../../hooks/useRecordForm';
@@ -38,6 +39,10 @@ export function FormScreen<Values extends FieldValues, Draft>(
   const contentRef = useRef<View>(null);
   // Stays true after a success, because Save can be pressed again while the screen closes.
   const isWriteStartedRef = useRef(false);
+
+  // The previous entry's toast would cover fields, and a tap meant for one could hit its Undo.
+  const toastStore = useToastStore();
+  useEffect(() => toastStore.setValue(null), [toastStore]);
 
   const runWrite = async (write: Write): Promise<void> => {
     if (isWriteStartedRef.current) return;

@@ -5,7 +5,7 @@ import { createMoodFormSchema, createMoodFormValues } from '../../domain/forms/m
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { Card, Section } from '../ui';
 import { EntryFormScreen } from './EntryFormScreen';
-import { MoodPicker } from './fields/MoodPicker';
+import { MoodField } from './fields/MoodField';
 import { ScoreSlider } from './fields/ScoreSlider';
 import { TagPicker } from './fields/TagPicker';
 import { FormField } from './FormField';
@@ -17,7 +17,7 @@ export function MoodForm({ context }: { context: EntryFormContext<'mood'> }): Re
   return (
     <EntryFormScreen form={form} entry={context.entry} header={<TimeHeader title="Mood" />}>
       <FormField control={control} name="details.mood">
-        {(field) => <MoodPicker {...field} />}
+        {(field) => <MoodField {...field} />}
       </FormField>
       <Card>
         <FormField control={control} name="details.energy">

@@ -10,18 +10,17 @@ import {
   type SleepSchedule,
 } from '../../domain/forms/sleepTimes';
 import { useRecordForm } from '../../hooks/useRecordForm';
-import { useToday } from '../../hooks/useToday';
 import { Card } from '../ui';
 import { EntryFormScreen } from './EntryFormScreen';
 import { ScoreSlider } from './fields/ScoreSlider';
 import { SleepTimesCard } from './fields/SleepTimesCard';
 import { FormField } from './FormField';
 import { FormHeader } from './FormHeader';
+import { DateButton } from './HeaderButtons';
 
 export function SleepForm({ context }: { context: EntryFormContext<'sleep'> }): ReactNode {
-  const { entry, formatter, getOffsetMinutes } = context;
+  const { entry, getOffsetMinutes } = context;
   const { dateTimePicker } = useServices();
-  const today = useToday();
   const form = useRecordForm(createSleepFormSchema, () => createSleepFormValues(context));
   const { control } = form;
   const [start, end] = useWatch({ control, name: ['start', 'end'] });
@@ -32,24 +31,15 @@ export function SleepForm({ context }: { context: EntryFormContext<'sleep'> }): 
     form.setValue('start', times.start, { shouldDirty: true });
     form.setValue('end', times.end, { shouldDirty: true });
   };
-  const pickWakeDate = async (): Promise<void> => {
-    const wakeDate = await dateTimePicker.pickDate(schedule.wakeDate);
-    if (wakeDate !== null) changeSchedule({ wakeDate });
-  };
   const pickTime = async (key: 'bedMinuteOfDay' | 'wakeMinuteOfDay'): Promise<void> => {
     const minuteOfDay = await dateTimePicker.pickTime(schedule[key]);
     if (minuteOfDay !== null) changeSchedule({ [key]: minuteOfDay });
   };
 
   const header = (
-    <FormHeader
-      title="Sleep"
-      time={{
-        label: formatter.formatRelativeDate(schedule.wakeDate, today),
-        icon: 'calendar-outline',
-        onPress: () => void pickWakeDate(),
-      }}
-    />
+    <FormHeader title="Sleep">
+      <DateButton value={schedule.wakeDate} onChange={(wakeDate) => changeSchedule({ wakeDate })} />
+    </FormHeader>
   );
 
   return (

@@ -64,9 +64,7 @@ export function VitalForm({ sample, localDate }: VitalFormProps): ReactNode {
     <FormScreen
       form={form}
       header={<TimeHeader title={sample ? label : 'Vitals'} />}
-      onSave={(draft, options) =>
-        saveSample({ ...draft, id: sample?.id, source: sample?.source }, options)
-      }
+      onSave={(draft, options) => saveSample({ ...sample, ...draft }, options)}
       onDelete={sample ? (options) => deleteSample(sample.id, options) : undefined}
     >
       {!sample && (

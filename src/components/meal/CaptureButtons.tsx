@@ -10,7 +10,7 @@ const BUTTONS = [
 ] as const;
 
 /** Opens the voice or photo screen above the meal form, which receives its draft. */
-export function CaptureButtons(): ReactNode {
+export function CaptureButtons({ formId }: { formId: string }): ReactNode {
   const router = useRouter();
   return (
     <Row isWrapping>
@@ -20,7 +20,7 @@ export function CaptureButtons(): ReactNode {
           label={label}
           onPress={() => {
             Keyboard.dismiss();
-            router.navigate({ pathname: `/meal/${source}`, params: { origin: 'form' } });
+            router.navigate({ pathname: `/meal/${source}`, params: { formId } });
           }}
           testID={`meal.${source}`}
           style={styles.button}

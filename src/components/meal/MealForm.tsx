@@ -1,19 +1,21 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { MEAL_TYPES } from '../../domain/entries/entryDetails';
+import { MEAL_TYPES, type MealType } from '../../domain/entries/entryDetails';
 import type { EntryFormContext } from '../../domain/forms/entryForm';
 import {
   applyMealSuggestion,
   createMealFormSchema,
   createMealFormValues,
   mergeMealContent,
+  suggestMealType,
 } from '../../domain/forms/mealForm';
 import type { MealContent } from '../../domain/meals/mealContent';
 import { suggestMeals } from '../../domain/meals/mealSuggestions';
 import { capitalizeLabel } from '../../domain/text/labels';
 import { useIncomingMealDraft } from '../../hooks/meal/useMealDraft';
 import { useRecordForm } from '../../hooks/useRecordForm';
+import { useSuggestedValue } from '../../hooks/useSuggestedValue';
 import { EntryFormScreen } from '../forms/EntryFormScreen';
 import { TagPicker } from '../forms/fields/TagPicker';
 import { FormField } from '../forms/FormField';
@@ -32,13 +34,20 @@ export function MealForm({ context }: { context: EntryFormContext<'meal'> }): Re
   const router = useRouter();
   const form = useRecordForm(createMealFormSchema, () => createMealFormValues(context));
   const { control } = form;
-  const mealType = useWatch({ control, name: 'details.mealType' });
+  const [start, mealType] = useWatch({ control, name: ['start', 'details.mealType'] });
   const [draftLabel, setDraftLabel] = useState<string | null>(null);
+  const [spokenType, setSpokenType] = useState<MealType | null>(null);
+  useSuggestedValue(
+    form,
+    'details.mealType',
+    entry ? null : (spokenType ?? suggestMealType(start)),
+  );
 
-  useIncomingMealDraft((draft) => {
+  const formId = useIncomingMealDraft((draft) => {
     const details = mergeMealContent(form.getValues('details'), draft, formatter);
     form.setValue('details', details, { shouldDirty: true });
     form.setValue('source', draft.source);
+    if (draft.mealType) setSpokenType(draft.mealType);
     if (draft.photo) form.setValue('newPhoto', draft.photo, { shouldDirty: true });
     if (draft.items.length > 0) setDraftLabel(draft.isFromAi ? 'AI draft' : 'Draft');
   });
@@ -57,7 +66,7 @@ export function MealForm({ context }: { context: EntryFormContext<'meal'> }): Re
       header={<TimeHeader title="Meal" />}
       onFinish={entry ? undefined : returnToToday}
     >
-      <CaptureButtons />
+      <CaptureButtons formId={formId} />
       <MealPhoto />
       <FormField control={control} name="details.mealType">
         {(field) => (

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { MAX_AI_TEXT_LENGTH, type AiRequest } from '../../domain/ai/aiRequest';
 import type { MealContent } from '../../domain/meals/mealContent';
-import { splitTranscript } from '../../domain/meals/splitTranscript';
+import { findSpokenMealType, splitTranscript } from '../../domain/meals/splitTranscript';
 import { useAiAccess, useAiBlocker } from '../../hooks/ai/useAiAccess';
 import { useAiAction } from '../../hooks/ai/useAiAction';
 import { useDictation } from '../../hooks/meal/useDictation';
@@ -29,8 +29,9 @@ export function VoiceMealScreen(): ReactNode {
   const noFoodError = transcript === transcriptWithoutFood ? NO_FOOD_MESSAGE : null;
 
   const reviewContent = (content: MealContent, isFromAi: boolean): void => {
-    if (content.items.length === 0) setTranscriptWithoutFood(transcript);
-    else guard.leaveScreen(() => reviewDraft({ ...content, source: 'voice', isFromAi }));
+    if (content.items.length === 0) return setTranscriptWithoutFood(transcript);
+    const mealType = findSpokenMealType(transcript);
+    guard.leaveScreen(() => reviewDraft({ ...content, mealType, source: 'voice', isFromAi }));
   };
   const parseWithAi = async (request: AiRequest<'parseMeal'>): Promise<void> => {
     dictation.cancelListening();

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { countDaysBetween } from '../dates/localDate';
-import { getLocalDate } from '../dates/zonedTime';
+import { MIN_BLEEDING_FLOW } from '../cycle/periods';
+import { countDaysBetween, type LocalDate } from '../dates/localDate';
+import type { EntryOf } from '../entries/entry';
 import { cycleEventSchema, type CycleEventKind } from '../entries/entryDetails';
 import { CYCLE_SYMPTOMS } from '../entries/entryLabels';
 import {
@@ -12,8 +13,8 @@ import {
 } from './entryForm';
 import { createTagInput, tagInputSchema } from './tagInput';
 
-/** Before this many days of a cycle, an entry is more likely a symptom than the next period. */
-const EARLIEST_PERIOD_DAY_COUNT = 21;
+/** Bleeding earlier in a cycle than this is not taken for the next period. */
+const MIN_CYCLE_DAY_COUNT = 21;
 
 const detailsInputSchema = z
   .object({ ...cycleEventSchema.shape, symptoms: tagInputSchema })
@@ -28,14 +29,19 @@ export const createCycleFormSchema: CreateFormSchema<CycleFormValues> = (now) =>
     { path: ['details', 'flow'], error: 'Choose a flow or a symptom.' },
   );
 
-function getLikelyKind({ recentEntries, defaultTime }: EntryFormContext<'cycle'>): CycleEventKind {
-  const localDate = getLocalDate(defaultTime);
-  const lastStart = recentEntries.find(
-    (event) => event.kind === 'periodStart' && event.localDate <= localDate,
+/** A period start moves every estimate, so only bleeding when a period is due suggests one. */
+export function suggestCycleEventKind(
+  recentEvents: readonly EntryOf<'cycle'>[],
+  localDate: LocalDate,
+  flow: number | null,
+): CycleEventKind {
+  const isPeriodDue = !recentEvents.some(
+    (event) =>
+      event.kind === 'periodStart' &&
+      event.localDate <= localDate &&
+      countDaysBetween(event.localDate, localDate) < MIN_CYCLE_DAY_COUNT,
   );
-  return lastStart && countDaysBetween(lastStart.localDate, localDate) < EARLIEST_PERIOD_DAY_COUNT
-    ? 'symptom'
-    : 'periodStart';
+  return isPeriodDue && (flow ?? 0) >= MIN_BLEEDING_FLOW ? 'periodStart' : 'symptom';
 }
 
 export function createCycleFormValues(
@@ -48,7 +54,7 @@ export function createCycleFormValues(
     ...createCommonValues(context),
     details: {
       type: 'cycle',
-      kind: entry?.kind ?? kind ?? getLikelyKind(context),
+      kind: entry?.kind ?? kind ?? 'symptom',
       flow: entry?.flow ?? null,
       symptoms: createTagInput(CYCLE_SYMPTOMS, recentSymptoms, entry?.symptoms),
     },

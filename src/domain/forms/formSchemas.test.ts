@@ -63,12 +63,6 @@ test('requires a flow or a symptom in a symptom entry', () => {
   ]);
 });
 
-test('defaults to a symptom entry soon after a period started', () => {
-  const recentEntries = [buildEntry('cycle', '2026-04-06 08:00')];
-
-  expect(createCycleFormValues(createFormContext({ recentEntries })).details.kind).toBe('symptom');
-});
-
 test.each([
   ['0', 1],
   ['1', 0],
@@ -125,6 +119,15 @@ test.each([
     amount: expected,
     unit: newUnit,
   });
+});
+
+test('refuses a volume typed as a number of drinks', () => {
+  const details = { kind: 'alcohol', unit: 'drink', amount: '330' };
+  const values = withDetails(createSubstanceFormValues(createFormContext()), details);
+
+  expect(listErrors(createSubstanceFormSchema(NOW), values)).toEqual([
+    'details.amount: Enter the number of drinks, up to 40.',
+  ]);
 });
 
 test('requires the name of another substance', () => {

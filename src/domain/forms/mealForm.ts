@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { getMinuteOfDay } from '../dates/zonedTime';
+import { getMinuteOfDay, type ZonedTime } from '../dates/zonedTime';
 import type { DetailsOf, EntryDraft } from '../entries/entry';
 import { mealItemSchema, mealSchema, type MealItem, type MealType } from '../entries/entryDetails';
 import { TRIGGER_TAGS } from '../entries/entryLabels';
@@ -78,7 +78,8 @@ const MEAL_TYPE_END_HOURS: [MealType, number][] = [
   ['dinner', 22],
 ];
 
-function getLikelyMealType(minuteOfDay: number): MealType {
+export function suggestMealType(time: ZonedTime): MealType {
+  const minuteOfDay = getMinuteOfDay(time);
   return MEAL_TYPE_END_HOURS.find(([, endHour]) => minuteOfDay < endHour * 60)?.[0] ?? 'snack';
 }
 
@@ -96,7 +97,7 @@ export function createMealFormValues(context: EntryFormContext<'meal'>): MealFor
     details: {
       type: 'meal',
       name: entry?.name ?? '',
-      mealType: entry?.mealType ?? getLikelyMealType(getMinuteOfDay(defaultTime)),
+      mealType: entry?.mealType ?? suggestMealType(defaultTime),
       items: entry?.items.map((item) => createItemInput(item, formatter)) ?? [],
       triggerTags: createTagInput(TRIGGER_TAGS, recentTags, entry?.triggerTags),
       photoFileName: entry?.photoFileName ?? null,

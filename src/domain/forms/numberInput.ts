@@ -30,11 +30,12 @@ export function roundToDigits(value: number, fractionDigits: number): number {
 
 const STEP_FRACTION_DIGITS = 6;
 
-/** Adds step to the number in text, down to 0. If text holds no number, returns startValue. */
+/** Adds step to the number in text if the sum is above 0. Without a number, returns startValue. */
 export function stepNumberInput(text: string, step: number, startValue: number): number {
   const value = parseNumberInput(text);
   if (value === null) return startValue;
-  return Math.max(0, roundToDigits(value + step, STEP_FRACTION_DIGITS));
+  const steppedValue = roundToDigits(value + step, STEP_FRACTION_DIGITS);
+  return steppedValue > 0 ? steppedValue : value;
 }
 
 function describeInvalidNumber(text: string): string {

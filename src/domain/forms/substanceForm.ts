@@ -16,9 +16,16 @@ import {
 } from './numberInput';
 import { getDefaultDose, type Dose } from './substancePresets';
 
+/** A larger number is a volume, such as 330 for a beer. */
+const MAX_DRINK_COUNT = 40;
+
 const detailsInputSchema = z
   .object({ ...substanceSchema.shape, name: z.string().trim(), amount: numberInputSchema })
-  .pipe(substanceSchema);
+  .pipe(substanceSchema)
+  .refine(({ unit, amount }) => unit !== 'drink' || amount <= MAX_DRINK_COUNT, {
+    path: ['amount'],
+    error: `Enter the number of drinks, up to ${MAX_DRINK_COUNT}.`,
+  });
 
 export type DoseInput = z.input<typeof detailsInputSchema>;
 export type SubstanceFormValues = EntryFormValues<DoseInput>;

@@ -11,14 +11,15 @@ export interface GutHint {
 const OWN_TAG_HINT =
   'Keep tagging it and logging your gut. Insights will show if the two are linked.';
 
+// The rules know few foods, and in English only, so this does not say that the meal has no trigger.
 const NO_TRIGGER_HINT: GutHint = {
-  title: 'No common triggers spotted',
+  title: 'No triggers tagged',
   text: 'If you notice anything later, log it under Gut. Insights compares it with what you ate.',
 };
 
 /** Returns at least one hint, from the meal's tags and the names of its foods. */
 export function listGutHints({ name, items, triggerTags }: MealContent): GutHint[] {
-  const foodNames = items.length > 0 ? items.map((item) => item.name) : [name];
+  const foodNames = [...items.map((item) => item.name), name];
   const tagKeys = triggerTags.map(normalizeLabel);
   const ruleKeys = TRIGGER_RULES.map((rule) => normalizeLabel(rule.tag));
 

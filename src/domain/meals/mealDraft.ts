@@ -1,3 +1,4 @@
+import type { MealType } from '../entries/entryDetails';
 import type { MealContent } from './mealContent';
 
 /** A photo that exists in memory only, unless it is kept when its meal is saved. */
@@ -10,6 +11,8 @@ export interface NewPhoto {
 export interface MealDraft extends MealContent {
   source: 'voice' | 'photo';
   isFromAi: boolean;
+  /** Set if the user named it: "eggs for breakfast". */
+  mealType?: MealType;
   photo?: NewPhoto;
 }
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { splitTranscript } from './splitTranscript';
+import { findSpokenMealType, splitTranscript } from './splitTranscript';
 
 test.each([
   ['two eggs and toast', ['2|Eggs', '|Toast']],
@@ -9,6 +9,8 @@ test.each([
   ['two glasses of milk\n3 grapes', ['2 glasses|Milk', '3|Grapes']],
   ['sandwich plus almonds', ['|Sandwich', '|Almonds']],
   ['Käsebrot, Äpfel', ['|Käsebrot', '|Äpfel']],
+  ['one and a half cups of rice and a few nuts', ['1½ cups|Rice', 'a few|Nuts']],
+  ['I also had a bit of cheese as a snack', ['a bit|Cheese']],
   [' and , ', []],
 ])('splits "%s"', (transcript, expected) => {
   const { items } = splitTranscript(transcript);
@@ -23,12 +25,25 @@ test('suggests a name and trigger tags', () => {
   });
 });
 
-test.each(['oat milk', 'peanut butter', 'gluten-free bread', 'rice noodles', 'pineapple'])(
-  'suggests no trigger for %s',
-  (transcript) => {
-    expect(splitTranscript(transcript).triggerTags).toEqual([]);
-  },
-);
+test.each([
+  'oat milk',
+  'peanut butter',
+  'gluten-free bread',
+  'rice noodles',
+  'pineapple',
+  'tea without milk',
+])('suggests no trigger for %s', (transcript) => {
+  expect(splitTranscript(transcript).triggerTags).toEqual([]);
+});
+
+test.each([
+  ['For breakfast I had eggs', 'breakfast'],
+  ['an apple as a snack', 'snack'],
+  ['a breakfast burrito', undefined],
+  ['soup for lunch and pasta for dinner', undefined],
+])('the meal type of "%s" is %s', (transcript, expected) => {
+  expect(findSpokenMealType(transcript)).toBe(expected);
+});
 
 test('never returns an item without a name', () => {
   const wordArbitrary = fc.oneof(

@@ -1,4 +1,4 @@
-import type { MealItem } from '../entries/entryDetails';
+import { MEAL_TYPES, type MealItem, type MealType } from '../entries/entryDetails';
 import { capitalizeLabel } from '../text/labels';
 import type { MealContent } from './mealContent';
 import { filterFoodsByRule, TRIGGER_RULES } from './triggerRules';
@@ -6,13 +6,15 @@ import { filterFoodsByRule, TRIGGER_RULES } from './triggerRules';
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const UNIT =
   '(?:g|kg|ml|l|oz|(?:gram|cup|glass|bowl|plate|slice|piece|scoop|handful|can|bottle|tablespoon|teaspoon)(?:es|s)?)';
-const COUNT = `\\d+(?:[.,/]\\d+)?|half(?: an?)?|an?|${NUMBER_WORDS.join('|')}`;
+const COUNT = `\\d+(?:[.,/]\\d+|½)?|half(?: an?)?|an? (?:couple|few|little|bit|lot)|an?|${NUMBER_WORDS.join('|')}`;
 
 /** "two eggs", "200g rice" or "a bowl of soup": the count, an optional unit and the food. */
 const PORTION_PATTERN = new RegExp(`^(${COUNT})(?: ?(${UNIT}))? (?:of )?(.+)$`, 'i');
 /** Words around the foods: "I had", "for lunch". */
 const FILLER_PATTERN =
-  /\b(?:i(?:['’]ve)? (?:just )?(?:had|ate|drank|eaten)|for (?:breakfast|lunch|dinner|a snack))\b/gi;
+  /\b(?:i(?:['’]ve)? (?:just |also )?(?:had|ate|drank|eaten)|(?:for|as) (?:breakfast|lunch|dinner|a snack))\b/gi;
+/** "one and a half", whose "and" separates nothing. */
+const MIXED_NUMBER_PATTERN = new RegExp(`\\b(\\d+|${NUMBER_WORDS.join('|')}) and a half\\b`, 'gi');
 /** A comma or full stop before a digit is part of a number. */
 const SEPARATOR_PATTERN = /[,.](?!\d)|[;\n]|(?:^| )(?:and|with|plus|then|&)(?= |$)/i;
 const MAX_NAME_ITEM_COUNT = 3;
@@ -41,6 +43,7 @@ function suggestName(foodNames: readonly string[]): string {
 export function splitTranscript(transcript: string): MealContent {
   const items = transcript
     .replace(FILLER_PATTERN, '')
+    .replace(MIXED_NUMBER_PATTERN, (_match, count: string) => `${formatCount(count)}½`)
     .split(SEPARATOR_PATTERN)
     .map((phrase) => phrase.trim().replace(/\s+/g, ' '))
     .filter((phrase) => phrase !== '')
@@ -54,4 +57,12 @@ export function splitTranscript(transcript: string): MealContent {
     items,
     triggerTags: matchingRules.map((rule) => rule.tag),
   };
+}
+
+/** Returns the meal type that transcript names, unless it names several. */
+export function findSpokenMealType(transcript: string): MealType | undefined {
+  const mealTypes = MEAL_TYPES.filter((mealType) =>
+    new RegExp(`\\b(?:for|as) (?:a )?${mealType}\\b`, 'i').test(transcript),
+  );
+  return mealTypes.length === 1 ? mealTypes[0] : undefined;
 }

@@ -105,10 +105,13 @@ export const TRIGGER_RULES: TriggerRule[] = [
   },
 ];
 
+/** "coffee without milk", "burger, no cheese". */
+const OMITTED_FOOD_PATTERN = /\b(?:without|no) .*/;
+
 /** Returns the names that usually have the rule's trigger. It knows English words only. */
 export function filterFoodsByRule(foodNames: readonly string[], rule: TriggerRule): string[] {
   return foodNames.filter((name) => {
-    const text = normalizeLabel(name);
+    const text = normalizeLabel(name).replace(OMITTED_FOOD_PATTERN, '');
     const words = text.split(/[\s,.()/-]+/).map((word) => pluralize.singular(word));
     return !rule.exception?.test(text) && words.some((word) => rule.keywords.includes(word));
   });

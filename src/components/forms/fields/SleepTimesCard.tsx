@@ -9,7 +9,7 @@ import { useToday } from '../../../hooks/useToday';
 import { RADIUS, SPACING, useColors, useIsLargeText, type IconName } from '../../../theme';
 import { AppText, Card, FieldError, Icon, Row, Touchable } from '../../ui';
 
-interface TimeButtonProps {
+interface SleepTimeTileProps {
   label: string;
   icon: IconName;
   time: ZonedTime;
@@ -17,7 +17,7 @@ interface TimeButtonProps {
   testID: string;
 }
 
-function TimeButton({ label, icon, time, onPress, testID }: TimeButtonProps): ReactNode {
+function SleepTimeTile({ label, icon, time, onPress, testID }: SleepTimeTileProps): ReactNode {
   const { formatTime, formatRelativeDate } = useFormatter();
   const dateText = formatRelativeDate(getLocalDate(time), useToday());
   return (
@@ -53,7 +53,7 @@ export function SleepTimesCard(props: SleepTimesCardProps): ReactNode {
   const isLargeText = useIsLargeText();
   return (
     <Card>
-      <View aria-live="polite" style={styles.duration}>
+      <View aria-live="polite" collapsable={false} style={styles.duration}>
         <AppText variant="title" isCentered testID="sleep.duration">
           {formatDuration(getSleepDurationMin(times))}
         </AppText>
@@ -62,14 +62,14 @@ export function SleepTimesCard(props: SleepTimesCardProps): ReactNode {
         </AppText>
       </View>
       <View style={[styles.buttons, !isLargeText && styles.row]}>
-        <TimeButton
+        <SleepTimeTile
           label="Bedtime"
           icon="moon"
           time={times.start}
           onPress={onPressBedtime}
           testID="sleep.start"
         />
-        <TimeButton
+        <SleepTimeTile
           label="Woke up"
           icon="sunny"
           time={times.end}

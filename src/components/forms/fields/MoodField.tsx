@@ -10,7 +10,7 @@ const MOOD_OPTIONS = listScaleOptions(MOOD_LABELS);
 const MAX_FACE_SIZE = 68;
 const UNSELECTED_FACE_SCALE = 0.82;
 
-export function MoodPicker({ value, onChange, error }: FieldProps<number | null>): ReactNode {
+export function MoodField({ value, onChange, error }: FieldProps<number | null>): ReactNode {
   const [width, setWidth] = useState(Infinity);
   const faceSize = Math.min(MAX_FACE_SIZE, Math.floor(width / MOOD_OPTIONS.length));
   return (

@@ -1,10 +1,9 @@
 import { mean } from 'simple-statistics';
-import type { ChatInput, MetricDescription, MetricRows } from '../../src/domain/ai/aiRequest';
+import type { ChatInput, MetricDescription, MetricTable } from '../../src/domain/ai/aiRequest';
 import type { AiResults } from '../../src/domain/ai/aiResults';
 import { formatDuration } from '../../src/domain/format/formatter';
 import { describePattern } from './composeInsights';
 
-const RECENT_DAY_COUNT = 7;
 const DEFAULT_METRIC_IDS = ['sleepMinutes', 'mood'];
 
 const TOPICS: [questionPattern: RegExp, metricIds: string[]][] = [
@@ -16,25 +15,30 @@ const TOPICS: [questionPattern: RegExp, metricIds: string[]][] = [
   [/weight/i, ['weightKg']],
 ];
 
-function formatMean(rows: MetricRows, metric: MetricDescription, index: number): string | null {
-  const cells = rows.map((row) => row.split(',')[index + 1]).filter(Boolean);
-  if (cells.length === 0) return null;
-  const value = mean(cells.map(Number));
+function computeColumnMean(tables: MetricTable[], { id }: MetricDescription): number | null {
+  const { columns = [], rows = [] } = tables.find((table) => table.columns.includes(id)) ?? {};
+  const cells = rows.map((row) => row.split(',')[columns.indexOf(id) + 1]).filter(Boolean);
+  return cells.length > 0 ? mean(cells.map(Number)) : null;
+}
+
+function formatMean(value: number, metric: MetricDescription): string {
   if (metric.unit === 'minutes') return formatDuration(value);
   const unit = metric.unit.replace(/^\d to/, 'of');
   return `${Number(value.toFixed(value < 100 ? 1 : 0))} ${unit}`;
 }
 
 function describeMetrics(input: ChatInput, metricIds: string[]): string[] {
-  const hasNamedMonth = input.namedMonthRows.length > 0;
-  const rows = hasNamedMonth ? input.namedMonthRows : input.dailyRows.slice(-RECENT_DAY_COUNT);
-  return input.metrics.flatMap((metric, index) => {
-    const periodMean = metricIds.includes(metric.id) && formatMean(rows, metric, index);
-    if (!periodMean) return [];
-    const usualMean = formatMean(input.dailyRows, metric, index) ?? periodMean;
+  const hasNamedMonth = input.namedMonthTables.length > 0;
+  return input.metrics.flatMap((metric) => {
+    const periodMean = hasNamedMonth
+      ? computeColumnMean(input.namedMonthTables, metric)
+      : metric.last7DayMean;
+    if (!metricIds.includes(metric.id) || periodMean === null) return [];
+    const periodText = formatMean(periodMean, metric);
+    const usualText = formatMean(metric.last90DayMean ?? periodMean, metric);
     const period = hasNamedMonth ? 'then' : 'this past week';
-    const comparison = usualMean !== periodMean ? `; your usual is ${usualMean}` : ', as usual';
-    return [`**${metric.label}** averaged ${periodMean} ${period}${comparison}.`];
+    const comparison = usualText !== periodText ? `; your usual is ${usualText}` : ', as usual';
+    return [`**${metric.label}** averaged ${periodText} ${period}${comparison}.`];
   });
 }
 

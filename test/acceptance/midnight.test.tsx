@@ -44,10 +44,10 @@ describe.each(TEST_TIME_ZONES)('moods at 23:30 and 00:30 in %s', (timeZone) => {
     const services = await createLog();
     const units = getDefaultUnits(services.locale);
     const log = await loadFullLog(services, { today: '2026-04-08', units });
-    expect(buildLogSummary(log, ['mood']).dailyRows).toEqual([
-      '2026-04-06,3',
-      '2026-04-07,1',
-      '2026-04-08,5',
+    expect(buildLogSummary(log, ['mood']).dailyTables[0].rows).toEqual([
+      '2026-04-06 Mon,3',
+      '2026-04-07 Tue,1',
+      '2026-04-08 Wed,5',
     ]);
   });
 });

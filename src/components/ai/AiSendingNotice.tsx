@@ -8,7 +8,7 @@ interface AiSendingNoticeProps {
   /** Completes "Sends … to": "this photo". */
   subject: string;
   isRunning: boolean;
-  /** Shown in place of the notice, unless the phone is offline or AI is off. */
+  /** Shown in place of the notice, unless the phone is offline, AI is off or a request is running. */
   disabledReason?: string | null;
   /** The content of "See what is sent". It mounts only while the dialog is open. */
   children: ReactNode;
@@ -30,7 +30,7 @@ export function AiSendingNotice(props: AiSendingNoticeProps): ReactNode {
       <AiNotice text={blocker.message} link={{ label: 'Turn on', onPress, testID: 'ai.turnOn' }} />
     );
   }
-  if (disabledReason) return <AiNotice text={disabledReason} />;
+  if (disabledReason && !isRunning) return <AiNotice text={disabledReason} />;
   return (
     <>
       <AiNotice

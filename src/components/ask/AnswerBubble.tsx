@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../context/FormatterContext';
 import type { ChatMessage } from '../../domain/ai/chatMessage';
@@ -11,7 +11,12 @@ function keepDatesWhole(rangeText: string): string {
   return rangeText.replaceAll(' ', '\u00A0').replace('\u00A0to\u00A0', ' to ');
 }
 
-export function AnswerBubble({ answer }: { answer: ChatMessage }): ReactNode {
+/** Memoized, because the screen renders again for each character that is typed. */
+export const AnswerBubble = memo(function AnswerBubble({
+  answer,
+}: {
+  answer: ChatMessage;
+}): ReactNode {
   const styles = useStyles(createStyles);
   const { formatDateRange } = useFormatter();
   const { rangeStart: startDate, rangeEnd: endDate, hasNotes } = answer;
@@ -29,7 +34,7 @@ export function AnswerBubble({ answer }: { answer: ChatMessage }): ReactNode {
       </Row>
     </View>
   );
-}
+});
 
 export function PendingAnswerBubble(): ReactNode {
   const styles = useStyles(createStyles);

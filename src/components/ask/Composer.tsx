@@ -34,7 +34,7 @@ export function Composer({
 
   return (
     <View style={styles.composer}>
-      <ScrollView style={styles.notices}>
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.notices}>
         {action.failure && <AiFailureBanner failure={action.failure} />}
         {/* A question that cannot be sent never gets the notice in the conversation. */}
         {(isBlocked || error !== null) && isUrgentQuestion(text) && <EmergencyNotice />}

@@ -67,6 +67,7 @@ export function MessageList({ messages, chat }: MessageListProps): ReactNode {
       <View
         key={messages[latestIndex]?.id}
         aria-live="polite"
+        collapsable={false}
         onLayout={({ nativeEvent }) => {
           latestQuestionYRef.current = nativeEvent.layout.y;
           scrollToLatestQuestion();

@@ -8,12 +8,13 @@ interface FailureText {
 const FAILURE_TEXTS = {
   offline: {
     message: 'Needs internet.',
-    nextStep: "The provider couldn't be reached. Check your connection and try again.",
+    nextStep:
+      "The provider couldn't be reached. Check your connection, and its address in AI settings.",
   },
   timeout: { message: 'AI took too long to answer.', nextStep: 'Nothing was lost. Try again.' },
   busy: { message: 'AI is busy, try in a minute.', nextStep: 'Nothing was lost.' },
   unreadable: { message: "Couldn't read the result; try again.", nextStep: 'Nothing was lost.' },
-  refused: { message: 'The provider declined to answer.', nextStep: 'Try putting it another way.' },
+  refused: { message: 'The provider declined to answer.', nextStep: 'Nothing was lost.' },
   cancelled: { message: 'Stopped before an answer came.', nextStep: 'Try again.' },
   providerFailed: { message: 'The provider had a problem.', nextStep: 'Try again in a moment.' },
   responseTooLarge: { message: 'The answer was too long to read.', nextStep: 'Try again.' },

@@ -10,20 +10,27 @@ export interface MetricDescription {
   id: MetricId;
   label: string;
   unit: string;
+  /** Models add up long columns badly. These end yesterday, and are null without a value. */
+  last7DayMean: number | null;
+  last30DayMean: number | null;
+  last90DayMean: number | null;
 }
 
-/**
- * Each row is a date or a month, then one value per entry of `LogSummary.metrics`, separated by
- * commas. An empty value was not recorded. A date without any value has no row.
- */
-export type MetricRows = string[];
+export interface MetricTable {
+  columns: MetricId[];
+  /**
+   * A date with its weekday, or a month, then one value per column, separated by commas. An empty
+   * value was not recorded. A date without any value has no row.
+   */
+  rows: string[];
+}
 
 export interface LogSummary {
   today: LocalDate;
   /** From the first to the last date that has a value; null for an empty log. */
   range: DateRange | null;
   metrics: MetricDescription[];
-  dailyRows: MetricRows;
+  dailyTables: MetricTable[];
   candidatePatterns: GradedPair[];
 }
 
@@ -39,10 +46,10 @@ export interface InsightsInput extends LogSummary {
 }
 
 export interface ChatInput extends LogSummary {
-  /** Monthly means of the days before `dailyRows`. */
-  monthlyRows: MetricRows;
+  /** Monthly means of the days before `dailyTables`. */
+  monthlyTables: MetricTable[];
   /** Daily rows of the older months that the question names. */
-  namedMonthRows: MetricRows;
+  namedMonthTables: MetricTable[];
   notes: SharedNote[];
   earlierMessages: { role: 'user' | 'assistant'; text: string }[];
   question: string;

@@ -4,11 +4,11 @@ import type { AiRequest, SharedNote } from './aiRequest';
 import type { ChatMessage } from './chatMessage';
 import { buildLogSummary, fitRequestToLimit, hasCycleMetrics, type RecentLog } from './logSummary';
 import {
-  formatMetricRows,
+  buildMetricTables,
   getSpannedRange,
   listRecordedDates,
   type MonthlyValues,
-} from './metricRows';
+} from './metricTables';
 import { rankMetrics } from './rankMetrics';
 
 export const MAX_NOTE_COUNT = 30;
@@ -58,32 +58,30 @@ export function buildChatRequest(context: ChatContext): PreparedChatRequest {
     .filter((message) => message.status === 'sent' && (notes !== null || !message.hasNotes))
     .slice(-MAX_HISTORY_MESSAGE_COUNT);
   const conversation = {
-    question,
-    earlierMessages: history.map(({ role, text }) => ({
-      role,
-      text: truncateText(text, MAX_HISTORY_MESSAGE_BYTES),
-    })),
     notes: (notes ?? []).map((note) => ({
       ...note,
       text: truncateText(note.text, MAX_NOTE_BYTES),
     })),
+    earlierMessages: history.map(({ role, text }) => ({
+      role,
+      text: truncateText(text, MAX_HISTORY_MESSAGE_BYTES),
+    })),
+    question,
   };
   const range = getSpannedRange([...log.olderDateBounds, ...listRecordedDates(log.recentValues)]);
   const rankedIds = rankMetrics({ ...log, olderValues: log.monthlyValues, question });
 
-  const request = fitRequestToLimit<AiRequest<'sendChatMessage'>>(rankedIds, (ids) => {
-    const formatRows = (values: DailyValues): string[] => formatMetricRows(values, ids, log.units);
-    return {
-      call: 'sendChatMessage',
-      input: {
-        ...conversation,
-        ...buildLogSummary(log, ids),
-        range,
-        monthlyRows: log.monthlyValues.flatMap(formatRows),
-        namedMonthRows: namedMonthValues.flatMap(formatRows),
-      },
-    };
-  });
+  const request = fitRequestToLimit<AiRequest<'sendChatMessage'>>(rankedIds, (ids) => ({
+    call: 'sendChatMessage',
+    input: {
+      ...buildLogSummary(log, ids),
+      range,
+      monthlyTables: buildMetricTables(log.monthlyValues, ids, log.units),
+      namedMonthTables: buildMetricTables(namedMonthValues, ids, log.units),
+      // Models answer best when the question follows the data.
+      ...conversation,
+    },
+  }));
   const hasCycleData =
     hasCycleMetrics(request.input) ||
     history.some((message) => message.hasCycleData) ||

@@ -2,16 +2,21 @@ import pluralize from 'pluralize';
 import { DIMENSION_LABELS, DIMENSIONS } from '../dimensions';
 import { getMetric } from '../metrics/metric';
 import { joinSummaryParts } from '../text/labels';
-import type { AiRequest, LogSummary } from './aiRequest';
+import type { AiRequest, ChatInput, LogSummary } from './aiRequest';
+import { countTableDates } from './metricTables';
 
 interface RequestPart {
   title: string;
   detail: string;
 }
 
+/** Returns no part if count is 0. */
+function describeCount(count: number, noun: string, detail: string, prefix = ''): RequestPart[] {
+  return count > 0 ? [{ title: prefix + pluralize(noun, count, true), detail }] : [];
+}
+
 /** "34 measures from Sleep, Mood, Meals". */
 function describeMetrics(metrics: LogSummary['metrics']): string {
-  if (metrics.length === 0) return '';
   const sentDimensions = metrics.map(({ id }) => getMetric(id).dimension);
   const labels = DIMENSIONS.filter((dimension) => sentDimensions.includes(dimension)).map(
     (dimension) => DIMENSION_LABELS[dimension].plural,
@@ -19,17 +24,38 @@ function describeMetrics(metrics: LogSummary['metrics']): string {
   return `${pluralize('measure', metrics.length, true)} from ${labels.join(', ')}`;
 }
 
-function describeLogSummary(summary: LogSummary): RequestPart[] {
-  const { dailyRows, metrics, candidatePatterns } = summary;
+function describeLogSummary({
+  dailyTables,
+  metrics,
+  candidatePatterns,
+}: LogSummary): RequestPart[] {
+  const dayCount = countTableDates(dailyTables);
   return [
-    {
-      title: `Daily values for ${pluralize('day', dailyRows.length, true)}`,
-      detail: describeMetrics(metrics),
-    },
-    {
-      title: pluralize('possible pattern', candidatePatterns.length, true),
-      detail: candidatePatterns.length > 0 ? 'Found on your phone, with their evidence' : '',
-    },
+    ...describeCount(dayCount, 'day', describeMetrics(metrics), 'Daily values for '),
+    ...describeCount(
+      candidatePatterns.length,
+      'possible pattern',
+      'Found on your phone, with their evidence',
+    ),
+  ];
+}
+
+function describeChatInput(input: ChatInput): RequestPart[] {
+  const { question, notes, earlierMessages } = input;
+  const monthCount = countTableDates(input.monthlyTables);
+  const olderDayCount = countTableDates(input.namedMonthTables);
+  return [
+    { title: 'Your question', detail: question || 'Whatever you type' },
+    ...describeCount(notes.length, 'note', 'Because your question mentions notes'),
+    ...describeLogSummary(input),
+    ...describeCount(monthCount, 'month', 'From before the last 90 days', 'Averages for '),
+    ...describeCount(
+      olderDayCount,
+      'older day',
+      'From the months that you named',
+      'Daily values for ',
+    ),
+    ...describeCount(earlierMessages.length, 'earlier message', 'From this conversation'),
   ];
 }
 
@@ -48,32 +74,10 @@ function listRequestParts({ call, input }: AiRequest): RequestPart[] {
     case 'generateInsights':
       return [
         ...describeLogSummary(input),
-        {
-          title: `${pluralize('topic', input.mutedTopics.length, true)} that you rated down`,
-          detail: input.mutedTopics.length > 0 ? 'So that they are not repeated' : '',
-        },
+        ...describeCount(input.mutedTopics.length, 'topic', 'Rated down, so not to be repeated'),
       ];
     case 'sendChatMessage':
-      return [
-        { title: 'Your question', detail: input.question || 'Whatever you type' },
-        {
-          title: `${input.notes.length} of your notes`,
-          detail: input.notes.length > 0 ? 'Because your question mentions them' : '',
-        },
-        ...describeLogSummary(input),
-        {
-          title: `Monthly averages for ${pluralize('month', input.monthlyRows.length, true)}`,
-          detail: input.monthlyRows.length > 0 ? 'For everything before those days' : '',
-        },
-        {
-          title: `Daily values for ${pluralize('older day', input.namedMonthRows.length, true)}`,
-          detail: input.namedMonthRows.length > 0 ? 'From the months that you named' : '',
-        },
-        {
-          title: pluralize('earlier message', input.earlierMessages.length, true),
-          detail: input.earlierMessages.length > 0 ? 'From this conversation' : '',
-        },
-      ];
+      return describeChatInput(input);
     case 'testConnection':
       return [{ title: 'A fixed test message', detail: 'Nothing from your log' }];
   }

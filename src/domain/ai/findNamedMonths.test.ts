@@ -18,6 +18,7 @@ test.each([
   ['How was last April?', ['2025-04']],
   ['Compare March 2019 with this March', ['2019-03', '2026-03']],
   ['Show 2019-03-14 and 11/2020', ['2019-03', '2020-11']],
+  ['Did I walk 2000 steps a day in October?', ['2025-10']],
   ['How was May?', ['2025-05']],
   ['May I ask why I am tired?', []],
   ['Is decaf or marmalade a problem?', []],

@@ -1,17 +1,14 @@
-import { lastDayOfMonth } from 'date-fns';
-import {
-  convertToCalendarDate,
-  convertToLocalDate,
-  type DateRange,
-  type LocalDate,
-} from '../dates/localDate';
+import type { DateRange, LocalDate } from '../dates/localDate';
+import { getMonthRange } from '../dates/months';
 
 const MAX_MONTH_COUNT = 12;
 const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
 const MONTH_NAME_PATTERN =
   /\b(?:(this|last) )?(jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\b/g;
-const YEAR_PATTERN = /\b(?:19|20)\d\d\b|['’]\d\d\b|\b(?:last|this) year\b/g;
+/** The lookahead keeps an amount, such as "2000 steps", from being read as a year. */
+const YEAR_PATTERN =
+  /\b(?:19|20)\d\d\b(?! (?:steps|mg|ml|kcal|cal))|['’]\d\d\b|\b(?:last|this) year\b/g;
 const YEAR_FIRST_PATTERN = /\b((?:19|20)\d\d)[-/](\d\d?)\b/g;
 /** "3/2019", but not the end of "1/3/2019", where the month could be either number. */
 const MONTH_FIRST_PATTERN = /(?:^|[^\d/.])(\d\d?)[/.]((?:19|20)\d\d)\b/g;
@@ -60,9 +57,5 @@ export function findNamedMonths(question: string, today: LocalDate): DateRange[]
     .filter((month) => /-(0[1-9]|1[0-2])$/.test(month) && month <= today)
     .slice(0, MAX_MONTH_COUNT)
     .sort()
-    .map((month) => {
-      const startDate = `${month}-01`;
-      const endDate = convertToLocalDate(lastDayOfMonth(convertToCalendarDate(startDate)));
-      return { startDate, endDate };
-    });
+    .map((month) => getMonthRange(`${month}-01`));
 }

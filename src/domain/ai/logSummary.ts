@@ -1,11 +1,17 @@
 import type { LocalDate } from '../dates/localDate';
 import type { DailyValues } from '../metrics/dailyValues';
-import { getMetric, type MetricId } from '../metrics/metric';
+import type { MetricId } from '../metrics/metric';
 import type { GradedPair } from '../patterns/pattern';
 import type { Units } from '../units/units';
 import type { AiRequest, LogSummary } from './aiRequest';
-import { describeMetric, formatMetricRows, getSpannedRange, listRecordedDates } from './metricRows';
+import {
+  buildMetricTables,
+  describeMetric,
+  getSpannedRange,
+  listRecordedDates,
+} from './metricTables';
 import { countRequestBytes } from './prompts';
+import { isCycleMetric } from './rankMetrics';
 
 export const RECENT_DAY_COUNT = 90;
 
@@ -25,18 +31,33 @@ export interface RecentLog {
   candidatePatterns: readonly GradedPair[];
 }
 
-/** Summarizes the given metrics, and the patterns among them. */
+function isCyclePair({ predictor, outcome }: GradedPair): boolean {
+  return isCycleMetric(predictor) || isCycleMetric(outcome);
+}
+
+/** Keeps every pattern that the app shows, and fills up with the weak ones among ids. */
+function selectPatterns(log: RecentLog, ids: readonly MetricId[]): GradedPair[] {
+  const shownPatterns = log.candidatePatterns.filter(
+    (pair) => pair.evidenceGrade !== 'weak' && (log.isCycleIncluded || !isCyclePair(pair)),
+  );
+  const weakPatterns = log.candidatePatterns.filter(
+    ({ evidenceGrade, predictor, outcome }) =>
+      evidenceGrade === 'weak' && ids.includes(predictor) && ids.includes(outcome),
+  );
+  const patternCount = Math.max(MAX_PATTERN_COUNT, shownPatterns.length);
+  return [...shownPatterns, ...weakPatterns]
+    .slice(0, patternCount)
+    .map((pattern) => ({ ...pattern, correlation: Number(pattern.correlation.toFixed(2)) }));
+}
+
 export function buildLogSummary(log: RecentLog, ids: readonly MetricId[]): LogSummary {
-  const { today, units, recentValues, candidatePatterns } = log;
+  const { today, units, recentValues } = log;
   return {
     today,
     range: getSpannedRange(listRecordedDates(recentValues)),
-    metrics: ids.map((id) => describeMetric(id, units)),
-    dailyRows: formatMetricRows(recentValues, ids, units),
-    candidatePatterns: candidatePatterns
-      .filter(({ predictor, outcome }) => ids.includes(predictor) && ids.includes(outcome))
-      .slice(0, MAX_PATTERN_COUNT)
-      .map((pattern) => ({ ...pattern, correlation: Number(pattern.correlation.toFixed(2)) })),
+    metrics: ids.map((id) => describeMetric(id, recentValues, units)),
+    dailyTables: buildMetricTables([recentValues], ids, units),
+    candidatePatterns: selectPatterns(log, ids),
   };
 }
 
@@ -54,6 +75,6 @@ export function fitRequestToLimit<Request extends AiRequest>(
   return request;
 }
 
-export function hasCycleMetrics(summary: LogSummary): boolean {
-  return summary.metrics.some(({ id }) => getMetric(id).dimension === 'cycle');
+export function hasCycleMetrics({ metrics, candidatePatterns }: LogSummary): boolean {
+  return metrics.some(({ id }) => isCycleMetric(id)) || candidatePatterns.some(isCyclePair);
 }

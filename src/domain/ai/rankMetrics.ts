@@ -26,6 +26,10 @@ interface RankingInput {
   isCycleIncluded: boolean;
 }
 
+export function isCycleMetric(id: MetricId): boolean {
+  return getMetric(id).dimension === 'cycle';
+}
+
 function splitWords(text: string): string {
   return ` ${normalizeLabel(text).replace(/[\s!-/:-@]+/g, ' ')} `;
 }
@@ -68,5 +72,5 @@ export function rankMetrics(input: RankingInput): MetricId[] {
     ...listPatternIds(true),
   ]);
   // The values may have been read over several transactions, while tracking was briefly on.
-  return [...rankedIds].filter((id) => isCycleIncluded || getMetric(id).dimension !== 'cycle');
+  return [...rankedIds].filter((id) => isCycleIncluded || !isCycleMetric(id));
 }

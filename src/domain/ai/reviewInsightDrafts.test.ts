@@ -16,6 +16,7 @@ function reviewTopics(topics: string[][], changes = {}) {
       today: '2026-04-08',
       range: { startDate: '2026-01-09', endDate: '2026-04-08' },
       metrics: ['caffeineMg', 'sleepMinutes', 'mood'].map((id) => ({ id })),
+      candidatePatterns: [],
     },
     patterns: [PATTERN],
     storedInsights: [],
@@ -66,6 +67,13 @@ test('gives a card the id and rating of the stored card on its topic', () => {
   const storedInsights = [{ id: 'stored', metrics: LINKED_IDS, rating: 1 }];
   expect(reviewTopics([LINKED_IDS], { storedInsights })).toMatchObject([
     { id: 'stored', rating: 1 },
+  ]);
+});
+
+test('replaces a stored card with the first of two drafts that match it', () => {
+  const storedInsights = [{ id: 'stored', metrics: [...LINKED_IDS, 'mood'], rating: 0 }];
+  expect(reviewTopics([LINKED_IDS, ['sleepMinutes', 'mood']], { storedInsights })).toMatchObject([
+    { id: 'stored', metrics: LINKED_IDS },
   ]);
 });
 

@@ -67,11 +67,13 @@ export function reviewInsightDrafts(
     const metrics = [...new Set(citedIds)];
     const hasSameTopic = (other: { metrics: string[] }): boolean =>
       isSameTopic(metrics, other.metrics);
-    const isKnown = metrics.length > 0 && metrics.every((id) => sentIds.includes(id));
+    const isKnown = metrics.length > 0 && metrics.every((metricId) => sentIds.includes(metricId));
     if (!input.range || !isKnown || [...mutedTopics, ...cards].some(hasSameTopic)) continue;
     const storedInsight = storedInsights.find(hasSameTopic);
+    const id = storedInsight?.id ?? getTopicId(metrics);
+    if (cards.some((card) => card.id === id)) continue;
     cards.push({
-      id: storedInsight?.id ?? getTopicId(metrics),
+      id,
       title,
       body,
       metrics,

@@ -1,16 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { describeAiError, type AiFailure } from '../../domain/ai/aiError';
-import { runAiJob, type SendAiRequest } from '../../usecases/ai/runAiJob';
+import { runAiJob, type RunAiAction } from '../../usecases/ai/runAiJob';
 
 export interface AiAction {
   /**
    * Call it only from a press handler. It resolves with null after a failure or a cancellation,
    * and while another run is pending; it never rejects.
    */
-  run: <Result>(
-    runAction: (sendRequest: SendAiRequest) => Promise<Result>,
-  ) => Promise<Result | null>;
+  run: <Result>(runAction: RunAiAction<Result>) => Promise<Result | null>;
   cancel: () => void;
   isRunning: boolean;
   /** The failure of the last run. A cancellation is not a failure. */

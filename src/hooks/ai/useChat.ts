@@ -59,10 +59,11 @@ export function useChat(): Chat {
   };
 
   const submitQuestion = (draft: ChatDraft, retryId?: string, onStored?: () => void): void =>
-    void action.run((sendRequest) =>
+    void action.run((sendRequest, signal) =>
       askQuestion(services, sendRequest, {
         draft,
         retryId,
+        signal,
         loadRequest: () => queryClient.fetchQuery(getRequestQuery(draft)),
         onStored: () => {
           setLastDraft(draft);

@@ -4,7 +4,7 @@ import { useServices } from '../../context/ServicesContext';
 import type { PreparedChatRequest } from '../../domain/ai/buildChatRequest';
 import { loadFullLog } from '../../usecases/ai/loadAiLog';
 import { loadChatRequest, type ChatDraft } from '../../usecases/ai/loadChatRequest';
-import { LOG_QUERY_KEY } from '../useLogQuery';
+import { LOG_QUERY_KEY, useLogQuery } from '../useLogQuery';
 import { useSetting } from '../useSettings';
 import { useToday } from '../useToday';
 
@@ -22,16 +22,18 @@ interface ChatRequestQuery {
 export function useChatRequestQuery(): (draft: ChatDraft) => ChatRequestQuery {
   const services = useServices();
   const queryClient = useQueryClient();
+  // A read that overlaps a write is cached as fresh, so both keys change with every write.
+  const { data: logVersion } = useLogQuery(['logVersion'], async ({ generateId }) => generateId());
   const scope = {
     today: useToday(),
     units: useFormatter().units,
     isCycleIncluded: useSetting('cycleEnabled'),
   };
   return (draft) => ({
-    queryKey: [...CHAT_REQUEST_KEY, scope, draft],
+    queryKey: [...CHAT_REQUEST_KEY, logVersion, scope, draft],
     queryFn: async () => {
       const log = await queryClient.fetchQuery({
-        queryKey: [LOG_QUERY_KEY, 'fullLog', scope],
+        queryKey: [LOG_QUERY_KEY, 'fullLog', logVersion, scope],
         queryFn: () => loadFullLog(services, scope),
       });
       return loadChatRequest(services, log, draft);

@@ -5,7 +5,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useShowToast } from '../../context/ToastContext';
 import type { AiRequest } from '../../domain/ai/aiRequest';
 import { buildInsightsRequest, MIN_INSIGHT_DAY_COUNT } from '../../domain/ai/buildInsightsRequest';
-import { listRecordedDates } from '../../domain/ai/metricRows';
+import { listRecordedDates } from '../../domain/ai/metricTables';
 import { listCandidatePatterns } from '../../domain/patterns/candidatePatterns';
 import { generateInsights } from '../../usecases/ai/insights';
 import { loadRecentValues } from '../../usecases/ai/loadAiLog';

@@ -107,6 +107,7 @@ describe('output', () => {
     ['fenced JSON', `\`\`\`json\n${DRAFT_JSON}\n\`\`\``],
     ['JSON after a reasoning block', `<think>{"name": maybe}</think>\n${DRAFT_JSON}`],
     ['JSON inside prose', `Here you are: ${DRAFT_JSON} Enjoy!`],
+    ['JSON after an apology', `Sorry for the wait: ${DRAFT_JSON}`],
   ])('is read from %s', async (_name, content) => {
     expect(await parseMeal([respondWithContent(content)])).toEqual(DRAFT);
   });
@@ -143,12 +144,14 @@ describe('output', () => {
     expect(listBodies().map((body) => 'response_format' in body)).toEqual([true, false]);
   });
 
-  test("is a refusal with the model's own words", async () => {
-    const responder = respondWithMessage({ content: null, refusal: "I can't help with that." });
-    await expect(parseMeal([responder])).rejects.toMatchObject({
-      code: 'refused',
-      refusal: "I can't help with that.",
-    });
+  test.each([
+    ['the refusal field', { content: null, refusal: 'Not this.' }, 'Not this.'],
+    ['prose', { content: "I'm sorry, but I can't help." }, "I'm sorry, but I can't help."],
+    ['prose after reasoning', { content: '<think>No.</think>\nI can’t help.' }, 'I can’t help.'],
+  ])("is a refusal with the model's own words from %s", async (_name, message, refusal) => {
+    const result = parseMeal([respondWithMessage(message)]);
+    await expect(result).rejects.toMatchObject({ code: 'refused', refusal });
+    expect(server.requests).toHaveLength(1);
   });
 });
 

@@ -69,11 +69,14 @@ export function isResponseFormatRejected(response: HttpResponse, call: AiCall): 
   return isBadRequest && classifyProviderError(error, call) === 'providerFailed';
 }
 
-/** Skips a reasoning block, and any code fence or prose around the object. */
-function parseJsonObject(content: string): unknown {
-  const answer = content.split('</think>').pop() ?? '';
+/** Many servers have no `refusal` field, and decline in prose that opens like this. */
+const PROSE_REFUSAL_PATTERN =
+  /^(sorry|unfortunately|as an ai|i(['’]m| am) (sorry|afraid|unable|not able)|i (apologi[sz]e|cannot|can['’]t|won['’]t|will not|must decline))\b/i;
+
+/** Skips any code fence or prose around the object. */
+function parseJsonObject(text: string): unknown {
   try {
-    return JSON.parse(answer.slice(answer.indexOf('{'), answer.lastIndexOf('}') + 1));
+    return JSON.parse(text.slice(text.indexOf('{'), text.lastIndexOf('}') + 1));
   } catch {
     return null;
   }
@@ -91,9 +94,11 @@ export function readCompletion<Call extends AiCall>(
   }
   const choice = completionSchema.safeParse(response.data).data?.choices[0];
   if (!choice) return null;
-  const { content, refusal } = choice.message;
+  const text = (choice.message.content?.split('</think>').pop() ?? '').trim();
+  const isProseRefusal = !text.includes('{') && PROSE_REFUSAL_PATTERN.test(text);
+  const refusal = isProseRefusal ? text : choice.message.refusal;
   if (refusal) throw new AiError('refused', refusal.slice(0, MAX_REFUSAL_LENGTH));
   if (choice.finish_reason === 'content_filter') throw new AiError('refused');
   if (choice.finish_reason === 'length') return null;
-  return AI_RESULT_SCHEMAS[call].safeParse(parseJsonObject(content ?? '')).data ?? null;
+  return AI_RESULT_SCHEMAS[call].safeParse(parseJsonObject(text)).data ?? null;
 }

@@ -19,6 +19,20 @@ interface AskOptions {
   loadRequest: (draft: ChatDraft) => Promise<PreparedChatRequest>;
   /** Called once the question is stored as `sending`. */
   onStored: () => void;
+  signal: AbortSignal;
+}
+
+/** Reading a long history takes seconds, and Stop must not wait for it. */
+function loadRequestUnlessAborted({
+  draft,
+  loadRequest,
+  signal,
+}: AskOptions): Promise<PreparedChatRequest> {
+  return new Promise((resolve, reject) => {
+    if (signal.aborted) return reject(new AiError('cancelled'));
+    signal.addEventListener('abort', () => reject(new AiError('cancelled')));
+    loadRequest(draft).then(resolve, reject);
+  });
 }
 
 function storeQuestion(
@@ -69,7 +83,7 @@ export async function askQuestion(
   };
 
   try {
-    const { request, hasCycleData } = await options.loadRequest(options.draft);
+    const { request, hasCycleData } = await loadRequestUnlessAborted(options);
     const { answer } = await sendRequest(request);
     const sentQuestion: ChatMessage = { ...question, status: 'sent', hasCycleData };
     await storeMessages([

@@ -1,13 +1,14 @@
 import { findFirstRecordDate } from '../../db/queries/firstRecordDate';
 import type { FullLog } from '../../domain/ai/buildChatRequest';
 import { RECENT_DAY_COUNT, type RecentLog } from '../../domain/ai/logSummary';
-import { computeMonthlyMeans, listRecordedDates } from '../../domain/ai/metricRows';
+import { computeMonthlyMeans, listRecordedDates } from '../../domain/ai/metricTables';
 import {
   addDays,
   getRangeEndingOn,
   type DateRange,
   type LocalDate,
 } from '../../domain/dates/localDate';
+import { getMonthRange } from '../../domain/dates/months';
 import type { DailyValues } from '../../domain/metrics/dailyValues';
 import { listCandidatePatterns } from '../../domain/patterns/candidatePatterns';
 import { loadDailyValues } from '../loadDailyValues';
@@ -16,13 +17,17 @@ import type { Services } from '../services';
 
 type LogServices = Pick<Services, 'database' | 'settingsStore'>;
 
-/** Returns the dates from firstDate to lastDate as one range per calendar year. */
-function splitIntoYears(firstDate: LocalDate, lastDate: LocalDate): DateRange[] {
+/** One read then holds the database and the JavaScript thread no longer than a 90-day chart does. */
+const MONTHS_PER_TRANSACTION = 3;
+
+/** Splits the dates from firstDate to lastDate at month ends, so that no month is in two ranges. */
+function splitAtMonthEnds(firstDate: LocalDate, lastDate: LocalDate): DateRange[] {
   const ranges: DateRange[] = [];
-  for (let startDate = firstDate; startDate <= lastDate;) {
-    const yearEnd = `${startDate.slice(0, 4)}-12-31`;
-    ranges.push({ startDate, endDate: yearEnd < lastDate ? yearEnd : lastDate });
-    startDate = addDays(yearEnd, 1);
+  let startDate = firstDate;
+  while (startDate <= lastDate) {
+    const { endDate } = getMonthRange(startDate, MONTHS_PER_TRANSACTION - 1);
+    ranges.push({ startDate, endDate: endDate < lastDate ? endDate : lastDate });
+    startDate = addDays(endDate, 1);
   }
   return ranges;
 }
@@ -32,8 +37,8 @@ export function loadRecentValues(services: LogServices, today: LocalDate): Promi
 }
 
 /**
- * Summarizes the whole history for Ask. Each year is its own transaction, which bounds memory and
- * lets the other screens read and write in between.
+ * Summarizes the whole history for Ask. It queues one short transaction at a time, which bounds
+ * memory and lets the other screens read and write in between.
  */
 export async function loadFullLog(
   services: LogServices,
@@ -49,10 +54,10 @@ export async function loadFullLog(
     olderDateBounds: [],
   };
   const firstDate = (await services.database.runTransaction(findFirstRecordDate)) ?? today;
-  for (const range of splitIntoYears(firstDate, addDays(today, -RECENT_DAY_COUNT))) {
-    const yearValues = await loadDailyValues(services, range);
-    const recordedDates = listRecordedDates(yearValues);
-    log.monthlyValues.push(computeMonthlyMeans(yearValues));
+  for (const range of splitAtMonthEnds(firstDate, addDays(today, -RECENT_DAY_COUNT))) {
+    const values = await loadDailyValues(services, range);
+    const recordedDates = listRecordedDates(values);
+    log.monthlyValues.push(computeMonthlyMeans(values));
     log.olderDateBounds.push(...recordedDates.slice(0, 1), ...recordedDates.slice(-1));
   }
   return log;

@@ -14,6 +14,7 @@ import { upsertChatMessages } from '../../db/queries/chatMessages';
 import { findFirstRecordDate } from '../../db/queries/firstRecordDate';
 import { MAX_AI_TEXT_LENGTH } from '../../domain/ai/aiRequest';
 import { getResultJsonSchema } from '../../domain/ai/aiResults';
+import { countTableDates } from '../../domain/ai/metricTables';
 import { buildPromptMessages } from '../../domain/ai/prompts';
 import { loadFullLog } from './loadAiLog';
 import { loadChatRequest } from './loadChatRequest';
@@ -61,15 +62,19 @@ describe('a log over several years', () => {
   test('has daily rows for 90 days and monthly means before them', async () => {
     expect(await loadInput(await createMoodLog(MOODS), 'How am I?')).toMatchObject({
       range: { startDate: '2019-03-02', endDate: TODAY },
-      dailyRows: ['2026-01-09,4', '2026-04-08,3'],
-      monthlyRows: ['2019-03,3.5', '2026-01,1'],
-      namedMonthRows: [],
+      dailyTables: [{ columns: ['mood'], rows: ['2026-01-09 Fri,4', '2026-04-08 Wed,3'] }],
+      monthlyTables: [{ columns: ['mood'], rows: ['2019-03,3.5', '2026-01,1'] }],
+      namedMonthTables: [],
     });
   });
 
   test('adds the older days of each named month', async () => {
     const input = await loadInput(await createMoodLog(MOODS), 'March 2019 or this January?');
-    expect(input.namedMonthRows).toEqual(['2019-03-02,2', '2019-03-20,5', '2026-01-08,1']);
+    expect(input.namedMonthTables[0].rows).toEqual([
+      '2019-03-02 Sat,2',
+      '2019-03-20 Wed,5',
+      '2026-01-08 Thu,1',
+    ]);
   });
 });
 
@@ -83,8 +88,8 @@ test.each(TEST_TIME_ZONES)(
       '2026-04-07 00:30': 5,
     };
     expect(await loadInput(await createMoodLog(moods, timeZone), 'How am I?')).toMatchObject({
-      monthlyRows: ['2025-05,2', '2025-06,4'],
-      dailyRows: ['2026-04-06,1', '2026-04-07,5'],
+      monthlyTables: [{ rows: ['2025-05,2', '2025-06,4'] }],
+      dailyTables: [{ rows: ['2026-04-06 Mon,1', '2026-04-07 Tue,5'] }],
     });
   },
 );
@@ -93,6 +98,21 @@ test('starts at the first vital sample if that precedes every entry', async () =
   const services = await createMoodLog({ '2026-04-08 09:00': 3 });
   await storeVitalSamples(services, [buildVitalSample('hrv', '2021-07-04 06:00', 50)]);
   expect((await loadInput(services, 'How am I?')).range.startDate).toBe('2021-07-04');
+});
+
+test('lets a write run while it reads the older months', async () => {
+  const services = await createMoodLog({ '2024-01-01 09:00': 3 });
+  const { runTransaction } = services.database;
+  const events: string[] = [];
+  jest.spyOn(services.database, 'runTransaction').mockImplementation((runTask) => {
+    void runTransaction(async () => events.push('write'));
+    return runTransaction(runTask).finally(() => events.push('read'));
+  });
+
+  await loadFullLog(services, { today: TODAY, units: TEST_FORMATTER.units, isCycleIncluded: true });
+
+  expect(events.join()).not.toContain('read,read');
+  expect(events.filter((event) => event === 'read').length).toBeGreaterThan(8);
 });
 
 test('finds the first date without a table scan', async () => {
@@ -108,7 +128,7 @@ test("sends quantities in the user's units", async () => {
   const units = { ...TEST_FORMATTER.units, weight: 'lb' };
   expect(await loadInput(services, 'My weight?', { units })).toMatchObject({
     metrics: [{ id: 'weightKg', unit: 'lb' }],
-    dailyRows: ['2026-04-08,154.3'],
+    dailyTables: [{ rows: ['2026-04-08 Wed,154.3'] }],
   });
 });
 
@@ -126,7 +146,7 @@ test('leaves out cycle data that was read while tracking was briefly on', async 
   const services = await createTestServices({ settings: { cycleEnabled: true } });
   await storeEntries(services, [buildEntry('cycle', '2026-04-01 08:00', { symptoms: ['cramps'] })]);
   const input = await loadInput(services, 'How am I?', { isCycleIncluded: false });
-  expect([input.metrics, input.dailyRows]).toEqual([[], []]);
+  expect([input.metrics, input.dailyTables]).toEqual([[], []]);
 });
 
 test('resends the last 10 messages', async () => {
@@ -165,10 +185,10 @@ test('stays under 60 kB with ten years, 600 foods, named months, notes and long 
   const messages = buildPromptMessages({ call: 'sendChatMessage', input });
   const body = JSON.stringify({ messages, schema: getResultJsonSchema('sendChatMessage') });
   expect(Buffer.byteLength(body)).toBeLessThan(60_000);
-  expect(input.monthlyRows.length).toBeGreaterThanOrEqual(117);
+  expect(countTableDates(input.monthlyTables)).toBeGreaterThanOrEqual(117);
   expect([
-    input.dailyRows.length,
-    input.namedMonthRows.length,
+    countTableDates(input.dailyTables),
+    countTableDates(input.namedMonthTables),
     input.earlierMessages.length,
   ]).toEqual([90, 123, 10]);
   expect(input.metrics.map(({ id }) => id)).toEqual(

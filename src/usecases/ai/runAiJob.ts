@@ -14,6 +14,12 @@ export type SendAiRequest = <Call extends AiCall>(
   request: AiRequest<Call>,
 ) => Promise<AiResults[Call]>;
 
+/** `sendRequest` observes signal by itself; the action needs it only for other slow steps. */
+export type RunAiAction<Result> = (
+  sendRequest: SendAiRequest,
+  signal: AbortSignal,
+) => Promise<Result>;
+
 function readAiAccess({ settingsStore, bundledAiProvider }: AiServices): AiAccess {
   return getAiAccess(settingsStore.getValue(), bundledAiProvider.getValue());
 }
@@ -43,7 +49,7 @@ async function sendGuardedRequest<Call extends AiCall>(
  */
 export async function runAiJob<Result>(
   services: AiServices,
-  runAction: (sendRequest: SendAiRequest) => Promise<Result>,
+  runAction: RunAiAction<Result>,
   callerSignal?: AbortSignal,
 ): Promise<Result> {
   const { jobRunner, settingsStore } = services;
@@ -60,7 +66,7 @@ export async function runAiJob<Result>(
   try {
     return await jobRunner.runJob(
       'ai',
-      (signal) => runAction((request) => sendGuardedRequest(services, request, signal)),
+      (signal) => runAction((request) => sendGuardedRequest(services, request, signal), signal),
       controller.signal,
     );
   } catch (error) {

@@ -1,4 +1,6 @@
-import type { DateRange } from '../dates/localDate';
+import { chunk } from 'simple-statistics';
+import { getWeekdayIndex, type DateRange } from '../dates/localDate';
+import { DIMENSIONS } from '../dimensions';
 import {
   getSeries,
   listMetricIds,
@@ -8,7 +10,11 @@ import {
 import { describeStoredUnit } from '../metrics/formatMetric';
 import { getMetric, type MetricId } from '../metrics/metric';
 import { convertToDisplayUnit, UNIT_DEFINITIONS, type Units } from '../units/units';
-import type { MetricDescription, MetricRows } from './aiRequest';
+import type { MetricDescription, MetricTable } from './aiRequest';
+
+/** A model finds a value by counting commas, which it cannot do reliably in a wider row. */
+const MAX_COLUMN_COUNT = 10;
+const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
 /** Has the shape of `DailyValues`, with months (`YYYY-MM`) as dates and means as values. */
 export type MonthlyValues = DailyValues;
@@ -43,12 +49,6 @@ export function getSpannedRange(ascendingDates: readonly string[]): DateRange | 
 }
 
 /** Quantities are sent in the user's units, so that the model does not have to convert them. */
-export function describeMetric(id: MetricId, units: Units): MetricDescription {
-  const { label, scale } = getMetric(id);
-  const unit = scale.kind === 'quantity' ? units[scale.quantity] : describeStoredUnit(id);
-  return { id, label, unit };
-}
-
 function createCellFormatter(id: MetricId, units: Units): (value: number) => number {
   const { scale } = getMetric(id);
   if (scale.kind === 'quantity') {
@@ -63,17 +63,63 @@ function createCellFormatter(id: MetricId, units: Units): (value: number) => num
   return (value) => Number(value.toFixed(fractionDigits));
 }
 
-export function formatMetricRows(
-  values: DailyValues,
-  ids: readonly MetricId[],
+/** The last date of recentValues is today, which is incomplete and in no mean. */
+export function describeMetric(
+  id: MetricId,
+  recentValues: DailyValues,
   units: Units,
-): MetricRows {
+): MetricDescription {
+  const { label, scale } = getMetric(id);
+  const completeDays = getSeries(recentValues, id).slice(0, -1);
+  const formatCell = createCellFormatter(id, units);
+  const computeMean = (dayCount: number): number | null => {
+    const statistics = summarizeSeries(completeDays.slice(-dayCount));
+    return statistics && formatCell(statistics.mean);
+  };
+  return {
+    id,
+    label,
+    unit: scale.kind === 'quantity' ? units[scale.quantity] : describeStoredUnit(id),
+    last7DayMean: computeMean(7),
+    last30DayMean: computeMean(30),
+    last90DayMean: computeMean(90),
+  };
+}
+
+function formatRowLabel(dateOrMonth: string): string {
+  const isMonth = dateOrMonth.length === 'YYYY-MM'.length;
+  return isMonth ? dateOrMonth : `${dateOrMonth} ${WEEKDAY_NAMES[getWeekdayIndex(dateOrMonth)]}`;
+}
+
+function formatRows(values: DailyValues, ids: readonly MetricId[], units: Units): string[] {
   const columns = ids.map((id) => {
     const formatCell = createCellFormatter(id, units);
     return getSeries(values, id).map((value) => (value === null ? '' : formatCell(value)));
   });
   return values.dates.flatMap((date, index) => {
     const cells = columns.map((column) => column[index]);
-    return cells.some((cell) => cell !== '') ? [[date, ...cells].join(',')] : [];
+    return cells.some((cell) => cell !== '') ? [[formatRowLabel(date), ...cells].join(',')] : [];
   });
+}
+
+/** Splits ids into narrow tables, by dimension. Each has the rows of all periods, in order. */
+export function buildMetricTables(
+  periods: readonly DailyValues[],
+  ids: readonly MetricId[],
+  units: Units,
+): MetricTable[] {
+  const orderedIds = DIMENSIONS.flatMap((dimension) =>
+    ids.filter((id) => getMetric(id).dimension === dimension),
+  );
+  return chunk(orderedIds, MAX_COLUMN_COUNT)
+    .map((columns) => ({
+      columns,
+      rows: periods.flatMap((values) => formatRows(values, columns, units)),
+    }))
+    .filter(({ rows }) => rows.length > 0);
+}
+
+/** Counts the dates or months that have a row in any of tables. */
+export function countTableDates(tables: readonly MetricTable[]): number {
+  return new Set(tables.flatMap(({ rows }) => rows.map((row) => row.split(',', 1)[0]))).size;
 }

@@ -68,6 +68,12 @@ test('weight form', async ({ page }) => {
   await captureState(page, 'form-weight-ambiguous');
 });
 
+test('first weight on a past day', async ({ page }) => {
+  await openApp(page, 'empty', '/entry/new?type=weight&date=2025-12-24');
+  await page.getByTestId('form.save').waitFor();
+  await captureState(page, 'form-weight-empty');
+});
+
 test('water and temperature form', async ({ page }) => {
   await openApp(page, 'empty', '/entry/vital');
   await captureState(page, 'form-water');
@@ -78,6 +84,11 @@ test('water and temperature form', async ({ page }) => {
 test('meal form', async ({ page }) => {
   await openForm(page, 'meal');
   await captureState(page, 'form-meal-empty');
+  await pressControls(page, 'meal.addItem');
+  await page.getByTestId('meal.item.kcal').fill('20000');
+  await pressControls(page, 'form.save');
+  await captureState(page, 'form-meal-error', page.getByTestId('meal.item.done'));
+  await page.getByRole('button', { name: 'Remove' }).click();
   await pressControls(page, 'meal.suggestion', 'meal.addItem');
   await captureState(page, 'form-meal-item', page.getByTestId('meal.item.done'));
   const longText = 'Slow-roasted aubergine with pomegranate, tahini and far too much flat parsley';

@@ -70,13 +70,16 @@ test('photo and guidance', async ({ page }) => {
   await captureState(page, 'photo-review');
   await page.getByTestId('photo.analyse').click();
   await page.getByTestId('meal.keepPhoto').click();
+  await captureState(page, 'form-meal-photo', page.getByTestId('meal.photo'));
   await page.getByTestId('meal.trigger.spicy').click();
-  await captureState(page, 'form-meal-photo', page.getByTestId('meal.keepPhoto'));
   await page.getByTestId('form.save').click();
   await page.getByTestId('tab.history').click();
   await page.getByTestId('entry.row.meal').click();
-  await page.getByTestId('toast').waitFor({ state: 'hidden' });
   await captureState(page, 'form-meal-hints', page.getByTestId('meal.guidance'));
+  await pressDevControls(page, 'dev.ai.mode.busy');
+  await page.getByTestId('meal.getGuidance').click();
+  await captureState(page, 'form-meal-guidance-failure', page.getByTestId('ai.failure'));
+  await pressDevControls(page, 'dev.ai.mode.answer');
   await page.getByTestId('meal.getGuidance').click();
   await page.getByTestId('meal.getGuidance').waitFor({ state: 'hidden' });
   await captureState(page, 'form-meal-guidance', page.getByTestId('form.delete'));

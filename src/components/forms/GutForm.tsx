@@ -41,10 +41,10 @@ function BristolPicker({ value, onChange, error }: FieldProps<number | null>): R
       />
       <Row isSpread>
         <AppText variant="caption" color="textMuted">
-          Hard
+          1 · Hard
         </AppText>
         <AppText variant="caption" color="textMuted">
-          Watery
+          7 · Watery
         </AppText>
       </Row>
       <FieldError message={error} />

@@ -45,7 +45,7 @@ export function SubstanceForm({ context }: { context: EntryFormContext<'substanc
       {({ value, onChange, error }) => (
         <TextField
           label={isNameRequired ? 'Name' : 'Name (optional)'}
-          placeholder={isNameRequired ? 'A medication or supplement' : undefined}
+          placeholder={isNameRequired ? 'e.g. vitamin D' : undefined}
           value={value}
           onChangeText={onChange}
           error={error}

@@ -16,8 +16,9 @@ import {
 } from '../../domain/forms/vitalForm';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useUndoableWrite } from '../../hooks/useUndoableWrite';
+import type { IconName } from '../../theme';
 import { deleteVitalSample, saveVitalSample } from '../../usecases/saveVitalSample';
-import { Card, SegmentedControl } from '../ui';
+import { Card, Icon } from '../ui';
 import { ChoiceTiles } from './fields/ChoiceTiles';
 import { QuantityStepper } from './fields/QuantityStepper';
 import { FormField } from './FormField';
@@ -28,6 +29,10 @@ const METRIC_OPTIONS = TYPED_VITAL_METRICS.map((value) => ({
   value,
   label: TYPED_VITALS[value].label,
 }));
+const METRIC_ICONS: Record<TypedVitalMetric, IconName> = {
+  hydration: 'water',
+  bodyTemp: 'thermometer',
+};
 
 interface VitalFormProps {
   /** The sample being edited, or null for a new one. */
@@ -55,7 +60,6 @@ export function VitalForm({ sample, localDate }: VitalFormProps): ReactNode {
   }));
 
   const selectMetric = (newMetric: TypedVitalMetric): void => {
-    if (newMetric === metric) return;
     const value = createDefaultVitalInput(newMetric, formatter);
     form.reset({ start: form.getValues('start'), metric: newMetric, value });
   };
@@ -68,18 +72,29 @@ export function VitalForm({ sample, localDate }: VitalFormProps): ReactNode {
       onDelete={sample ? (options) => deleteSample(sample.id, options) : undefined}
     >
       {!sample && (
-        <SegmentedControl
-          label="What to log"
-          options={METRIC_OPTIONS}
-          value={metric}
-          onChange={selectMetric}
-          testID="vital.metric"
-        />
+        <Card>
+          <ChoiceTiles
+            label="What to log"
+            options={METRIC_OPTIONS}
+            value={metric}
+            onChange={selectMetric}
+            color="vitals"
+            minTileWidth={96}
+            renderPicture={(option, color) => <Icon name={METRIC_ICONS[option]} color={color} />}
+            testID="vital.metric"
+          />
+        </Card>
       )}
       <FormField control={form.control} name="value">
         {(field) => (
           <Card>
-            <QuantityStepper {...field} label={label} color="vitals" testID="vital.value" />
+            <QuantityStepper
+              key={metric}
+              {...field}
+              label={label}
+              color="vitals"
+              testID="vital.value"
+            />
             {metric === 'hydration' && (
               <ChoiceTiles
                 label="Common amounts"

@@ -25,7 +25,7 @@ export function WeightForm({ context }: { context: EntryFormContext<'weight'> })
   const hint = previousWeight
     ? `Last: ${formatter.formatQuantity(previousWeight.valueKg, 'weight')} · ` +
       formatter.formatRelativeDate(previousWeight.localDate, today)
-    : 'Tap the number to type your weight.';
+    : 'Next time, this starts from your last weight.';
   return (
     <EntryFormScreen form={form} entry={entry} header={<TimeHeader title="Weight" />}>
       <FormField control={form.control} name="details.valueKg">

@@ -34,7 +34,7 @@ export function DictationPanel({ dictation }: { dictation: Dictation }): ReactNo
         <Banner
           icon="mic-off"
           title="Voice isn't available on this phone"
-          message="Tessera only uses speech recognition that runs on the phone itself, which needs Android 13 or later and a supported language. Type your meal below."
+          message="Private, on-phone speech recognition needs Android 13 or later and a supported language. Type your meal below."
         />
       );
     case 'languageMissing':
@@ -43,7 +43,7 @@ export function DictationPanel({ dictation }: { dictation: Dictation }): ReactNo
         <Banner
           icon="cloud-download"
           title="Your language isn't installed yet"
-          message="Download it once, and your voice never has to leave this phone. You can type your meal below in the meantime."
+          message="Your voice never leaves this phone, so it needs a one-time download. Or type your meal below."
           actions={[downloadAction]}
         />
       );
@@ -52,7 +52,7 @@ export function DictationPanel({ dictation }: { dictation: Dictation }): ReactNo
         <Banner
           icon="cloud-download"
           title="Android is handling the download"
-          message="It can take a few minutes and may wait for Wi-Fi. You can type your meal below in the meantime."
+          message="It can take a few minutes and may wait for Wi-Fi. Until then, type your meal below."
           actions={[retryAction]}
         />
       );

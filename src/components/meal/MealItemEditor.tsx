@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../context/FormatterContext';
 import type { MealItem } from '../../domain/entries/entryDetails';
 import { createItemInput, type MealItemInput } from '../../domain/forms/mealForm';
-import { SPACING } from '../../theme';
+import { SPACING, useIsLargeText } from '../../theme';
 import { Button, Chip, ChipRow, FieldError, Row, TextField, type TextFieldProps } from '../ui';
 
 interface MealItemEditorProps {
@@ -21,6 +21,7 @@ interface MealItemEditorProps {
 export function MealItemEditor(props: MealItemEditorProps): ReactNode {
   const { item, errors, suggestions, onChange, onFocus, onDone, onRemove } = props;
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const bindField = (key: keyof MealItemInput): Omit<TextFieldProps, 'label'> => ({
     value: item[key],
     onChangeText: (text) => onChange({ ...item, [key]: text }),
@@ -54,15 +55,20 @@ export function MealItemEditor(props: MealItemEditorProps): ReactNode {
           ))}
         </ChipRow>
       )}
-      <Row>
+      <View style={[styles.amounts, !isLargeText && styles.row]}>
         <TextField
           {...bindField('portion')}
           label="Portion"
           placeholder="e.g. 1 bowl"
-          style={styles.portion}
+          style={!isLargeText && styles.portion}
         />
-        <TextField {...bindField('kcal')} label="kcal" inputMode="decimal" style={styles.kcal} />
-      </Row>
+        <TextField
+          {...bindField('kcal')}
+          label="kcal"
+          inputMode="decimal"
+          style={!isLargeText && styles.kcal}
+        />
+      </View>
       <FieldError message={errors?.portion?.message ?? errors?.kcal?.message} />
       <Row isSpread isWrapping style={styles.actions}>
         <Button variant="text" label="Remove" onPress={onRemove} />
@@ -74,6 +80,8 @@ export function MealItemEditor(props: MealItemEditorProps): ReactNode {
 
 const styles = StyleSheet.create({
   editor: { gap: SPACING.sm, padding: SPACING.lg, paddingBottom: SPACING.xs },
+  amounts: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
   portion: { flex: 3 },
   kcal: { flex: 2 },
   actions: { marginHorizontal: -SPACING.sm },

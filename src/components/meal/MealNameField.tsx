@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { DetailsOf } from '../../domain/entries/entry';
 import { getMealName } from '../../domain/entries/summarizeEntry';
 import type { FieldProps } from '../forms/FormField';
@@ -11,6 +11,11 @@ interface MealNameFieldProps extends FieldProps<string> {
 
 export function MealNameField(props: MealNameFieldProps): ReactNode {
   const { value, onChange, error, suggestions, onSelectSuggestion } = props;
+  const [appliedName, setAppliedName] = useState<string | null>(null);
+  const applySuggestion = (meal: DetailsOf<'meal'>): void => {
+    setAppliedName(meal.name);
+    onSelectSuggestion(meal);
+  };
   return (
     <>
       <TextField
@@ -21,7 +26,7 @@ export function MealNameField(props: MealNameFieldProps): ReactNode {
         error={error}
         testID="meal.name"
       />
-      {suggestions.length > 0 && (
+      {suggestions.length > 0 && value !== appliedName && (
         <ChipRow isScrollable>
           {suggestions.map((meal) => (
             <Chip
@@ -29,7 +34,7 @@ export function MealNameField(props: MealNameFieldProps): ReactNode {
               icon="refresh"
               label={getMealName(meal)}
               spokenLabel={`Use ${meal.name} again`}
-              onPress={() => onSelectSuggestion(meal)}
+              onPress={() => applySuggestion(meal)}
               testID="meal.suggestion"
             />
           ))}

@@ -45,7 +45,7 @@ function getColumnCount(tileCount: number, width: number | null, tileWidth: numb
   return Math.ceil(tileCount / rowCount);
 }
 
-/** A single choice shown as equal tiles. */
+/** A single choice shown as tiles that fill each row. */
 export function ChoiceTiles<Value extends string | number>(
   props: ChoiceTilesProps<Value>,
 ): ReactNode {
@@ -97,8 +97,8 @@ export function ChoiceTiles<Value extends string | number>(
 const TILE_INSET = 3;
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', margin: -TILE_INSET },
-  touchTarget: { padding: TILE_INSET, borderRadius: RADIUS.input + TILE_INSET },
+  group: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_INSET },
+  touchTarget: { flexGrow: 1, padding: TILE_INSET, borderRadius: RADIUS.input + TILE_INSET },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

@@ -54,6 +54,7 @@ export function NumberStepper(props: NumberStepperProps): ReactNode {
             placeholder="–"
             placeholderTextColor={colors.textMuted}
             cursorColor={colors[color]}
+            autoFocus={value === ''}
             selectTextOnFocus
             autoComplete="off"
             maxFontSizeMultiplier={1.2}

@@ -2,7 +2,14 @@ import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScaleLabels } from '../../../domain/entries/entryLabels';
-import { MIN_TOUCH_TARGET, RADIUS, SPACING, useColors, type ForegroundColor } from '../../../theme';
+import {
+  MIN_TOUCH_TARGET,
+  RADIUS,
+  SPACING,
+  useColors,
+  useIsLargeText,
+  type ForegroundColor,
+} from '../../../theme';
 import { AppText, IconButton, Row, Touchable } from '../../ui';
 import type { FieldProps } from '../FormField';
 import { listScaleOptions } from './ChoiceTiles';
@@ -22,11 +29,12 @@ interface ScoreSliderProps extends FieldProps<number | null> {
 export function ScoreSlider(props: ScoreSliderProps): ReactNode {
   const { label, scaleLabels, value, onChange, color, testID } = props;
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const isSet = value !== null;
   const valueText = isSet ? `${value} · ${scaleLabels[value]}` : 'Not set';
   return (
     <View>
-      <Row style={styles.heading}>
+      <Row style={[styles.heading, !isLargeText && styles.compactHeading]}>
         <Row isSpread isWrapping style={styles.labels}>
           <AppText variant="bodyStrong">{label}</AppText>
           <AppText variant={isSet ? 'bodyStrong' : 'body'} color={isSet ? color : 'textMuted'}>
@@ -92,12 +100,8 @@ export function ScoreSlider(props: ScoreSliderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    minHeight: MIN_TOUCH_TARGET,
-    marginTop: -SPACING.md,
-    marginBottom: -SPACING.xs,
-    gap: 0,
-  },
+  heading: { minHeight: MIN_TOUCH_TARGET, gap: 0 },
+  compactHeading: { marginTop: -SPACING.md, marginBottom: -SPACING.xs },
   labels: { flex: 1 },
   clearButton: { marginRight: -SPACING.md, marginLeft: -SPACING.xs },
   steps: { flexDirection: 'row', marginHorizontal: -SPACING.lg },

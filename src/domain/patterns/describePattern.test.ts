@@ -1,7 +1,7 @@
 import { TEST_LOCALE } from '../../../test/helpers/testLocale';
 import { createFormatter } from '../format/formatter';
 import { describePattern } from './describePattern';
-import { describeOverlaps } from './explainPattern';
+import { describeOverlaps, explainPattern } from './explainPattern';
 import type { Pattern } from './pattern';
 
 const METRIC_UNITS = { weight: 'kg', temperature: '°C', glucose: 'mg/dL', volume: 'ml' } as const;
@@ -77,7 +77,7 @@ test.each([
     92,
   ],
   [
-    'You sleep 30 min less after days with late caffeine',
+    'You sleep 30 min less after days with later caffeine',
     'lastCaffeineTime',
     'sleepMinutes',
     1,
@@ -126,4 +126,14 @@ test('names a link that the pattern explains', () => {
   expect(describeOverlaps({ ...YOGURT, overlappingPairs: [...overlappingPairs] })).toBe(
     'Banana is also linked, but that fades once yogurt is taken into account.',
   );
+});
+
+test.each([
+  ['phase.luteal', 'sleepMinutes', 0, /with sleep the night before\. Phases are estimated/],
+  ['mealCount', 'bloating', 0, /the same day\. Only bloating that you logged afterward counts/],
+  ['alcoholDrinks', 'sleepQuality', 1, /that night\. A day lasts until you go to sleep/],
+])('explains how %s was paired with %s', (predictor, outcome, lagDays, expectedText) => {
+  const days = [{ date: '2026-04-01', predictorValue: 1, outcomeValue: 1 }];
+  const pattern = { ...buildPattern(predictor, outcome, lagDays, 0, 2, 1), days };
+  expect(explainPattern(pattern, FORMATTER)[0].text).toMatch(expectedText);
 });

@@ -1,6 +1,7 @@
 import type { Formatter } from '../format/formatter';
 import { getMetric } from '../metrics/metric';
 import { capitalizeLabel } from '../text/labels';
+import { isBedtimeSensitive } from './lateIntake';
 import { describeLag, getInlineLabel, joinInlineLabels } from './metricPhrases';
 import type { Pattern } from './pattern';
 import { isOrderSensitive } from './timing';
@@ -41,14 +42,17 @@ export function explainPattern(pattern: Pattern, formatter: Formatter): Explanat
     startDate: days[0]?.date ?? '',
     endDate: days.at(-1)?.date ?? '',
   });
-  const order = isOrderSensitive(pattern)
-    ? ` Anything that you logged before the ${predictorName} was left out.`
-    : '';
+  const sentences = [
+    `From ${range}, Tessera paired ${predictorName} with ${outcomeName} ${describeLag(pattern)}.`,
+    isOrderSensitive(pattern) && `Only ${outcomeName} that you logged afterward counts.`,
+    isBedtimeSensitive(pattern) && 'A day lasts until you go to sleep, even after midnight.',
+    getMetric(predictor).family === 'phase' && 'Phases are estimated from your periods.',
+  ];
   return [
     {
       kind: 'pairing',
       title: `${days.length} days compared`,
-      text: `From ${range}, Tessera paired ${predictorName} with ${outcomeName} ${describeLag(pattern)}.${order}`,
+      text: sentences.filter(Boolean).join(' '),
     },
     ...GRADE_STEPS[evidenceGrade],
     {

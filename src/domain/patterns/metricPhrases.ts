@@ -44,14 +44,14 @@ const HIGH_DAY_PHRASES: Partial<Record<FixedMetricId, string>> = {
   energy: 'high-energy days',
   stress: 'stressful days',
   mealCount: 'days with more meals',
-  lastMealTime: 'days with a late meal',
+  lastMealTime: 'days with a later last meal',
   activityMinutes: 'more active days',
   steps: 'days with more steps',
   bloating: 'days with more bloating',
   gutPain: 'days with more gut pain',
   bristolDeviation: 'days with more irregular stool',
   caffeineMg: 'high-caffeine days',
-  lastCaffeineTime: 'days with late caffeine',
+  lastCaffeineTime: 'days with later caffeine',
   hydration: 'days with more water',
 };
 
@@ -94,7 +94,9 @@ export function describeLag({ predictor, outcome, lagDays }: MetricPair): string
   if (getMetric(predictor).dimension === 'sleep') {
     return lagDays === 0 ? 'the day after' : 'two days after';
   }
-  if (getMetric(outcome).dimension === 'sleep') return 'that night';
+  if (getMetric(outcome).dimension === 'sleep') {
+    return lagDays === 0 ? 'the night before' : 'that night';
+  }
   return lagDays === 0 ? 'the same day' : 'the next day';
 }
 

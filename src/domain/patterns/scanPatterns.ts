@@ -18,6 +18,7 @@ import {
   type Thresholds,
 } from './evidence';
 import { listHypothesesByPredictor, type Hypothesis } from './hypotheses';
+import { isBedtimeSensitive, moveLateIntake } from './lateIntake';
 import { isExplainedBy, listCompanions } from './overlaps';
 import {
   compareGroups,
@@ -42,8 +43,9 @@ export interface ScanInput {
 }
 
 interface ScanContext extends ScanInput {
-  weekendFlags: readonly boolean[];
-  getAdjusted: (id: MetricId) => AdjustedSeries;
+  /** The result of `moveLateIntake`. */
+  bedtimeSeries: ReadonlyMap<MetricId, DailySeries>;
+  getAdjusted: (values: DailySeries) => AdjustedSeries;
   thresholds: Thresholds;
 }
 
@@ -66,19 +68,22 @@ function hasEnoughDays({ predictor }: MetricPair, days: readonly PairedDay[]): b
   );
 }
 
-function testHypothesis(hypothesis: Hypothesis, context: ScanContext): Link | null {
-  const { dailyValues, entries, weekendFlags, getAdjusted, thresholds } = context;
-  const { lagDays } = hypothesis;
-  // Most pairs end here, and a series that is in no other pair never needs adjusting.
-  const unadjusted = computeCorrelation(
-    getSeries(dailyValues, hypothesis.predictor),
-    getSeries(dailyValues, hypothesis.outcome),
-    lagDays,
-  );
-  if (!isWorthWeighing(unadjusted)) return null;
+function getPredictorValues(pair: MetricPair, context: ScanContext): DailySeries {
+  const bedtimeValues = context.bedtimeSeries.get(pair.predictor);
+  if (bedtimeValues && isBedtimeSensitive(pair)) return bedtimeValues;
+  return getSeries(context.dailyValues, pair.predictor);
+}
 
-  const predictor = getAdjusted(hypothesis.predictor);
-  let outcome = getAdjusted(hypothesis.outcome);
+function testHypothesis(hypothesis: Hypothesis, context: ScanContext): Link | null {
+  const { dailyValues, entries, getAdjusted, thresholds } = context;
+  const { lagDays } = hypothesis;
+  const predictorValues = getPredictorValues(hypothesis, context);
+  const outcomeValues = getSeries(dailyValues, hypothesis.outcome);
+  // Most pairs end here, and a series that is in no other pair never needs adjusting.
+  if (!isWorthWeighing(computeCorrelation(predictorValues, outcomeValues, lagDays))) return null;
+
+  const predictor = getAdjusted(predictorValues);
+  let outcome = getAdjusted(outcomeValues);
   let evidence = weighEvidence(hypothesis, predictor, outcome, thresholds);
   if (!evidence) return null;
   const sign = Math.sign(evidence.correlation);
@@ -86,7 +91,7 @@ function testHypothesis(hypothesis: Hypothesis, context: ScanContext): Link | nu
   // The link must hold a second time, on what was logged after the meal. That test alone would not
   // do: people log again in the evening mostly when they feel bad, which would blame every dinner.
   if (isOrderSensitive(hypothesis)) {
-    outcome = adjustSeries(excludeEarlierOutcomes(hypothesis, dailyValues, entries), weekendFlags);
+    outcome = getAdjusted(excludeEarlierOutcomes(hypothesis, dailyValues, entries));
     evidence = weighEvidence(hypothesis, predictor, outcome, thresholds);
     if (!evidence || Math.sign(evidence.correlation) !== sign) return null;
   }
@@ -108,9 +113,11 @@ function mergeLink(link: Link, patterns: Pattern[], context: ScanContext): void 
     other.predictor === predictor && other.outcome === outcome;
   if (patterns.flatMap(listCoveredPairs).some(isRepeated)) return;
 
+  const getAdjusted = (id: MetricId): AdjustedSeries =>
+    context.getAdjusted(getSeries(context.dailyValues, id));
   const explanation = patterns.find(
     (pattern) =>
-      isPairOf(pattern, predictor, outcome) || isExplainedBy(pair, pattern, context.getAdjusted),
+      isPairOf(pattern, predictor, outcome) || isExplainedBy(pair, pattern, getAdjusted),
   );
   if (explanation) {
     explanation.overlappingPairs.push(pair);
@@ -135,12 +142,13 @@ function mergeLink(link: Link, patterns: Pattern[], context: ScanContext): void 
 export function* scanPatterns(input: ScanInput): Generator<void, Pattern[]> {
   const { dailyValues } = input;
   const weekendFlags = listWeekendFlags(dailyValues.dates);
-  const adjustedById = new Map<MetricId, AdjustedSeries>();
-  const getAdjusted = (id: MetricId): AdjustedSeries => {
-    const series = adjustedById.get(id) ?? adjustSeries(getSeries(dailyValues, id), weekendFlags);
-    adjustedById.set(id, series);
+  const adjustedByValues = new Map<DailySeries, AdjustedSeries>();
+  const getAdjusted = (values: DailySeries): AdjustedSeries => {
+    const series = adjustedByValues.get(values) ?? adjustSeries(values, weekendFlags);
+    adjustedByValues.set(values, series);
     return series;
   };
+  const bedtimeSeries = moveLateIntake(dailyValues, input.entries);
 
   // A series that could never pass must not raise the thresholds of the others.
   const testableIds: MetricId[] = [];
@@ -151,7 +159,7 @@ export function* scanPatterns(input: ScanInput): Generator<void, Pattern[]> {
 
   const hypothesesByPredictor = listHypothesesByPredictor(testableIds);
   const thresholds = computeThresholds(hypothesesByPredictor.flat());
-  const context = { ...input, weekendFlags, getAdjusted, thresholds };
+  const context = { ...input, bedtimeSeries, getAdjusted, thresholds };
   const links: Link[] = [];
   for (const hypotheses of hypothesesByPredictor) {
     for (const hypothesis of hypotheses) {

@@ -4,7 +4,7 @@ import type { Formatter } from '../../domain/format/formatter';
 import type { MetricId } from '../../domain/metrics/metric';
 import { describeShortfall } from '../../domain/patterns/coverage';
 import { describePattern } from '../../domain/patterns/describePattern';
-import { ANALYSIS_DAY_COUNT, isPairOf } from '../../domain/patterns/pattern';
+import { isPairOf } from '../../domain/patterns/pattern';
 import { reviewPair, type PairReview } from '../../domain/patterns/reviewLinks';
 import { useOpenPattern } from '../../hooks/useOpenPattern';
 import { usePatterns } from '../../hooks/usePatterns';
@@ -40,7 +40,7 @@ function describeReview(
     case 'unlinked':
       return {
         title: 'No link found',
-        subtitle: `Checked over the last ${ANALYSIS_DAY_COUNT} days. A small or rare effect can still be missed.`,
+        subtitle: `Checked on ${review.dayCount} days with both logged. A small or rare effect can still be missed.`,
       };
     case 'pending':
       return { title: 'Too early to tell', subtitle: `${describeShortfall(review.shortfall)}.` };

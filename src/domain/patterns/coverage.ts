@@ -3,7 +3,7 @@ import { getMetric, type MetricId } from '../metrics/metric';
 import { MIN_CYCLE_SPAN_DAYS } from './evidence';
 import { getInlineLabel, isNoneAtZero } from './metricPhrases';
 import { countSpannedDays, listPairedDays } from './pairedDays';
-import type { MetricPair } from './pattern';
+import type { MetricPair, PairedDay } from './pattern';
 import { countAtypicalDays, countValues } from './statistics';
 
 // A test runs from 10 days on, but would miss nearly every real link then. "No link found" is
@@ -38,15 +38,19 @@ function measureVariation(id: MetricId, values: number[]): Shortfall {
   };
 }
 
+export function listComparableDays(pair: MetricPair, dailyValues: DailyValues): PairedDay[] {
+  return listPairedDays(
+    dailyValues.dates,
+    getSeries(dailyValues, pair.predictor),
+    getSeries(dailyValues, pair.outcome),
+    pair.lagDays,
+  );
+}
+
 /** Returns the first requirement that pair does not meet, or null. */
 function findPairShortfall(pair: MetricPair, dailyValues: DailyValues): Shortfall | null {
-  const { predictor, outcome, lagDays } = pair;
-  const days = listPairedDays(
-    dailyValues.dates,
-    getSeries(dailyValues, predictor),
-    getSeries(dailyValues, outcome),
-    lagDays,
-  );
+  const { predictor, outcome } = pair;
+  const days = listComparableDays(pair, dailyValues);
   const requirements: Shortfall[] = [
     {
       dayDescription: 'with both logged',
@@ -72,11 +76,24 @@ function findPairShortfall(pair: MetricPair, dailyValues: DailyValues): Shortfal
   return requirements.find((requirement) => getProgress(requirement) < 1) ?? null;
 }
 
-/** Returns null if any of pairs has enough days, otherwise the shortfall of the closest one. */
+/** Returns the shortfall of a metric that is too rare in the whole log for any pair, or null. */
+function findRarity(id: MetricId, dailyValues: DailyValues): Shortfall | null {
+  const values = getSeries(dailyValues, id).filter((value) => value !== null);
+  const variation = measureVariation(id, values);
+  return values.length >= CONCLUSIVE_DAY_COUNT && getProgress(variation) < 1 ? variation : null;
+}
+
+/**
+ * Returns null if any of pairs has enough days, otherwise the shortfall of the closest one. Each
+ * pair must contain the first one's predictor.
+ */
 export function findShortfall(
   pairs: readonly MetricPair[],
   dailyValues: DailyValues,
 ): Shortfall | null {
+  // A log has hundreds of foods that were eaten once or twice, and this spares pairing each.
+  const rarity = pairs[0] && findRarity(pairs[0].predictor, dailyValues);
+  if (rarity) return rarity;
   let closest: Shortfall | null = null;
   for (const pair of pairs) {
     const shortfall = findPairShortfall(pair, dailyValues);

@@ -35,6 +35,19 @@ describe('reviews', () => {
   ] as const)('says of sleep and %s: %s', (id, status) => {
     expect(reviewPair('sleepMinutes', id, report).status).toBe(status);
   });
+
+  test('counts the days on which an unlinked pair was checked', () => {
+    expect(reviewPair('sleepMinutes', 'steps', report)).toMatchObject({ dayCount: 90 });
+  });
+
+  test('does not call a metric unlinked if the topic predicts it', () => {
+    const values = generateValues(90, (random) => {
+      const sleepMinutes = random.sampleNormal(440, 40);
+      return { sleepMinutes, mood: random.sampleNormal(sleepMinutes / 120, 0.2) };
+    });
+    const review = reviewTopic('sleep', { dailyValues: values, patterns: scanValues(values) });
+    expect(review).toMatchObject({ patterns: [], unlinkedIds: [] });
+  });
 });
 
 describe('candidates for the AI', () => {

@@ -1,7 +1,13 @@
 import type { Dimension } from '../dimensions';
 import { listMetricIds, type DailyValues } from '../metrics/dailyValues';
 import { FIXED_METRIC_IDS, getMetric, type MetricId } from '../metrics/metric';
-import { describeShortfall, findShortfall, getProgress, type Shortfall } from './coverage';
+import {
+  describeShortfall,
+  findShortfall,
+  getProgress,
+  listComparableDays,
+  type Shortfall,
+} from './coverage';
 import { listHypothesesByPredictor } from './hypotheses';
 import { isPairOf, listCoveredPairs, type Pattern } from './pattern';
 
@@ -58,10 +64,11 @@ export function reviewTopic(
 ): TopicReview {
   const { outcomes } = TOPICS[topicId];
   const metricIds = listMetricIds(dailyValues);
+  // A link in the other direction counts too: Trends calls the same two metrics linked.
   const linkedIds = patterns
     .flatMap(listCoveredPairs)
-    .filter(({ outcome }) => outcomes.includes(outcome))
-    .map(({ predictor }) => predictor);
+    .filter((pair) => outcomes.includes(pair.outcome) || outcomes.includes(pair.predictor))
+    .flatMap((pair) => [pair.predictor, pair.outcome]);
   const unlinkedIds: MetricId[] = [];
   const pendingGroups = new Map<string, PendingGroup>();
 
@@ -106,7 +113,8 @@ function findPattern(
 export type PairReview =
   | { status: 'linked'; pattern: Pattern }
   | { status: 'pending'; shortfall: Shortfall }
-  | { status: 'unlinked' | 'untested' };
+  | { status: 'unlinked'; dayCount: number }
+  | { status: 'untested' };
 
 export function reviewPair(
   firstId: MetricId,
@@ -118,5 +126,7 @@ export function reviewPair(
   const pairs = listHypothesesByPredictor([firstId, secondId]).flat();
   if (pairs.length === 0) return { status: 'untested' };
   const shortfall = findShortfall(pairs, dailyValues);
-  return shortfall ? { status: 'pending', shortfall } : { status: 'unlinked' };
+  if (shortfall) return { status: 'pending', shortfall };
+  const dayCounts = pairs.map((pair) => listComparableDays(pair, dailyValues).length);
+  return { status: 'unlinked', dayCount: Math.max(...dayCounts) };
 }

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { RefreshControl } from 'react-native';
+import { addMinutes } from '../../src/domain/dates/zonedTime';
 import { HEALTH_TYPES } from '../../src/domain/health/healthTypes';
 import { HUB_STORE_URL } from '../../src/services/healthHub/healthHub';
 import { createTestServices } from '../helpers/createTestServices';
@@ -218,6 +219,14 @@ describe('an imported night', () => {
 
     expect(await screen.findByTestId('imported.source')).toHaveTextContent('From Fitbit');
     expect(screen.queryByTestId('form.save')).toBeNull();
+  });
+
+  test('shows its time asleep without the awake stages', async () => {
+    const startAt = NIGHT.start.instant;
+    const stages = [{ stage: 'awake', startAt, endAt: addMinutes(startAt, 25) }];
+    await renderWithRecords([{ ...NIGHT, stages }], '/entry/hub:night');
+
+    expect(await screen.findByTestId('imported.screen')).toHaveTextContent(/6 h 45 m asleep/);
   });
 
   test('can be rated', async () => {

@@ -4,6 +4,7 @@ import { listVitalSamples } from '../../src/db/queries/vitalSamples';
 import { addMinutes, createZonedTime } from '../../src/domain/dates/zonedTime';
 import { HEALTH_TYPES, type HealthType } from '../../src/domain/health/healthTypes';
 import type { HubRecord } from '../../src/domain/health/hubRecord';
+import { syncHealthData } from '../../src/usecases/health/syncHealthData';
 import {
   createTestServices,
   type TestServices,
@@ -55,10 +56,25 @@ export async function createConnectedServices(
   return services;
 }
 
+/** Returns the services of a connected user after a first sync of records. */
+export async function createSyncedServices(
+  records: readonly HubRecord[],
+  options?: Parameters<typeof createConnectedServices>[0],
+): Promise<TestServices> {
+  const services = await createConnectedServices(options);
+  services.healthHub.upsertRecords(records);
+  await syncHealthData(services);
+  return services;
+}
+
 /** Returns every entry, hidden ones included, and then every sample. */
 export function listStoredCopies({ database }: TestServices) {
   return database.runTransaction(async (transaction) => [
     ...(await selectEntries(transaction, { where: undefined })),
     ...(await listVitalSamples(transaction, { startDate: '0000-01-01', endDate: '9999-12-31' })),
   ]);
+}
+
+export async function listStoredDates(services: TestServices) {
+  return (await listStoredCopies(services)).map(({ localDate }) => localDate);
 }

@@ -78,6 +78,20 @@ test('imported and hidden entries', async ({ page }) => {
   await captureState(page, 'health-hidden');
 });
 
+test('imported workout', async ({ page }) => {
+  await connectHub(page, 'dev.hub.add');
+  await page.getByText(/^Last sync/).waitFor();
+  await page.getByTestId('health.disconnect').click();
+  await page.getByTestId('dialog').waitFor();
+  await captureState(page, 'health-disconnect');
+  await page.getByTestId('dialog.dismiss').click();
+  await page.getByTestId('header.back').click();
+  await page.getByTestId('tab.history').click();
+  await page.getByTestId('entry.row.activity').first().click();
+  await page.getByTestId('imported.source').waitFor();
+  await captureState(page, 'health-imported-workout');
+});
+
 test('vitals', async ({ page }) => {
   await openApp(page, 'demo', '/metric/vitals');
   await page.getByTestId('vitals.glucose').waitFor();

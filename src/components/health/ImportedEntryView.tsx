@@ -5,9 +5,9 @@ import { DIMENSION_LABELS } from '../../domain/dimensions';
 import { getEndTime, getStartTime, type Entry, type EntryOf } from '../../domain/entries/entry';
 import { SLEEP_QUALITY_LABELS } from '../../domain/entries/entryLabels';
 import { summarizeEntry } from '../../domain/entries/summarizeEntry';
-import type { Formatter } from '../../domain/format/formatter';
+import { formatDuration, type Formatter } from '../../domain/format/formatter';
 import { getSourceAppName } from '../../domain/health/sourceApps';
-import { buildDailySleep } from '../../domain/sleep/dailySleep';
+import { buildDailySleep, type DailySleep } from '../../domain/sleep/dailySleep';
 import { joinSummaryParts } from '../../domain/text/labels';
 import { useAnnotateEntry } from '../../hooks/health/useImports';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -41,10 +41,16 @@ function describeTimes(entry: Entry, { formatTime }: Formatter): string | null {
   return formatTime(getStartTime(entry)) + (endTime ? ` to ${formatTime(endTime)}` : '');
 }
 
+function summarizeSession(sleep: EntryOf<'sleep'>): DailySleep | undefined {
+  return buildDailySleep([sleep]).get(sleep.localDate);
+}
+
 function EntryHero({ entry }: { entry: Entry }): ReactNode {
   const formatter = useFormatter();
   const dateText = formatter.formatRelativeDate(entry.localDate, useToday());
   const { title, detail } = summarizeEntry(entry, formatter);
+  // Most source apps show this figure rather than the session's length.
+  const asleepMinutes = entry.type === 'sleep' ? summarizeSession(entry)?.asleepMinutes : null;
   return (
     <Card isHero>
       <Row gap="lg">
@@ -53,6 +59,9 @@ function EntryHero({ entry }: { entry: Entry }): ReactNode {
           <AppText variant="value">
             {joinSummaryParts([title, entry.type === 'activity' && detail])}
           </AppText>
+          {typeof asleepMinutes === 'number' && (
+            <AppText variant="bodyStrong">{formatDuration(asleepMinutes)} asleep</AppText>
+          )}
           <AppText color="textMuted">
             {joinSummaryParts([dateText, describeTimes(entry, formatter)])}
           </AppText>
@@ -72,7 +81,7 @@ function EntryHero({ entry }: { entry: Entry }): ReactNode {
 function SleepDetails({ sleep }: { sleep: EntryOf<'sleep'> }): ReactNode {
   const annotateEntry = useAnnotateEntry();
   const rateSleep = (quality: number | null): void => void annotateEntry({ id: sleep.id, quality });
-  const [night] = buildDailySleep([sleep]).get(sleep.localDate)?.periods ?? [];
+  const [night] = summarizeSession(sleep)?.periods ?? [];
   return (
     <>
       <Card>
@@ -127,9 +136,8 @@ export function ImportedEntryView({ entry }: { entry: Entry }): ReactNode {
       <EntryHero entry={entry} />
       {entry.type === 'sleep' && <SleepDetails sleep={entry} />}
       <Footnote>
-        To correct this entry, change it in the app that recorded it; the next sync brings the
-        change. If you hide it, it counts nowhere until you show it again in Settings, under Health
-        Connect.
+        To correct this entry, change it in the app that recorded it. Hidden entries count in no
+        total, and are listed in Settings, under Health Connect.
       </Footnote>
     </Screen>
   );

@@ -48,7 +48,7 @@ export function OlderHistoryRow({ onStart }: { onStart: () => void }): ReactNode
       <Dialog
         isVisible={openDialog === 'range'}
         title="How far back?"
-        message="Health Connect will ask for access to past data. You can keep using Tessera, and an interrupted import continues at the next sync."
+        message="Health Connect will ask for access to past data. You can use Tessera while it imports."
         actions={[
           {
             label: 'Import',

@@ -137,7 +137,7 @@ export function PatternChart({ pattern }: { pattern: Pattern }): ReactNode {
 const styles = StyleSheet.create({
   body: { flexDirection: 'row', gap: SPACING.lg, marginTop: SPACING.sm, marginRight: SPACING.md },
   plotColumn: { flex: 1, gap: SPACING.xs },
-  plot: { height: PLOT_HEIGHT, marginBottom: SPACING.md },
+  plot: { height: PLOT_HEIGHT, marginBottom: SPACING.lg },
   marks: { position: 'absolute', top: -OVERHANG, left: -OVERHANG },
   xLabels: { flexDirection: 'row' },
   tickLabel: { flex: 1, alignItems: 'center' },

@@ -34,7 +34,6 @@ function describeProgress(loggedDayCount: number): { title: string; message: str
 function DayMosaic({ filledCount }: { filledCount: number }): ReactNode {
   const colors = useColors();
   const emptyStyle = { backgroundColor: colors.text, opacity: 0.1 };
-  const nextStyle = { borderColor: colors.accent, borderWidth: 2 };
   return (
     <View aria-hidden style={styles.mosaic}>
       {Array.from({ length: CONCLUSIVE_DAY_COUNT / TILES_PER_ROW }, (_, rowIndex) => (
@@ -42,15 +41,11 @@ function DayMosaic({ filledCount }: { filledCount: number }): ReactNode {
           {Array.from({ length: TILES_PER_ROW }, (_, columnIndex) => {
             const index = rowIndex * TILES_PER_ROW + columnIndex;
             return (
-              <View
-                key={columnIndex}
-                style={[
-                  styles.tile,
-                  index === filledCount && nextStyle,
-                  index > filledCount && emptyStyle,
-                ]}
-              >
+              <View key={columnIndex} style={[styles.tile, index > filledCount && emptyStyle]}>
                 {index < filledCount && <GradientFill gradient="buttonGradient" />}
+                {index === filledCount && (
+                  <View style={[styles.outline, { borderColor: colors.accent }]} />
+                )}
               </View>
             );
           })}
@@ -75,9 +70,12 @@ export function ProgressCard({ loggedDayCount }: { loggedDayCount: number }): Re
 }
 
 const TILE_GAP = 6;
+const TILE_RADIUS = 7;
 
 const styles = StyleSheet.create({
   mosaic: { gap: TILE_GAP },
   row: { flexDirection: 'row', gap: TILE_GAP },
-  tile: { flex: 1, aspectRatio: 1, borderRadius: 7, overflow: 'hidden' },
+  tile: { flex: 1, aspectRatio: 1, borderRadius: TILE_RADIUS, overflow: 'hidden' },
+  // A border on the tile itself would make it wider than its neighbors.
+  outline: { position: 'absolute', inset: 0, borderWidth: 2, borderRadius: TILE_RADIUS },
 });

@@ -56,10 +56,10 @@ function TopicContent({ topic, report }: { topic: TopicId; report: PatternReport
         </Section>
       ) : (
         <Card isHero>
-          <AppText variant="heading">{`Nothing is linked to your ${topic} yet`}</AppText>
+          <AppText variant="heading">{`No link to your ${topic} found yet`}</AppText>
           <AppText color="textMuted">
-            Tessera checks again as you log. Most links need one to three months of days, with your
-            meals, drinks and activity logged too.
+            Tessera checks again as you log. Most links take one to three months to show, and only
+            in what you log.
           </AppText>
         </Card>
       )}

@@ -61,7 +61,7 @@ export function WeeklySummary({ dailyValues }: { dailyValues: DailyValues }): Re
       <AppText variant="caption" color="textMuted" style={styles.caption}>
         {weeklyMetrics.some(({ change }) => change)
           ? 'Daily averages, and the change from the week before.'
-          : 'Daily averages. Changes show in your second week.'}
+          : 'Daily averages. Changes show once two weeks are logged.'}
       </AppText>
       <ExpandableList
         items={weeklyMetrics}

@@ -1,6 +1,14 @@
 import * as healthConnect from 'react-native-health-connect';
 import { createTestServices } from '../../../test/helpers/createTestServices';
 import { listStoredCopies } from '../../../test/helpers/hubRecords';
+import {
+  EXERCISE,
+  GLUCOSE,
+  INSTANT,
+  INTERVAL,
+  METADATA,
+  SLEEP,
+} from '../../../test/helpers/nativeHubRecords';
 import { syncHealthData } from '../../usecases/health/syncHealthData';
 import { createDeviceHealthHub } from './createDeviceHealthHub';
 
@@ -17,44 +25,6 @@ jest.mock('react-native-health-connect', () => ({
 }));
 const library = jest.mocked(healthConnect);
 
-// The record shapes follow the `parseRecord` methods in the library's Kotlin source.
-const METADATA = {
-  id: 'record-1',
-  clientRecordId: null,
-  clientRecordVersion: 0,
-  dataOrigin: 'com.fitbit.FitbitMobile',
-  lastModifiedTime: '2026-04-08T06:00:00.123Z',
-  device: null,
-  recordingMethod: 2,
-  manufacturer: null,
-  model: null,
-};
-const OFFSET = { id: '+02:00', totalSeconds: 7200 };
-const INSTANT = { time: '2026-04-08T04:10:00Z', zoneOffset: OFFSET, metadata: METADATA };
-const INTERVAL = {
-  startTime: '2026-04-08T04:10:00Z',
-  endTime: '2026-04-08T05:10:00.123456789Z',
-  startZoneOffset: OFFSET,
-  endZoneOffset: null,
-  metadata: METADATA,
-};
-const EXERCISE = {
-  ...INTERVAL,
-  notes: null,
-  title: null,
-  exerciseType: 56,
-  laps: [],
-  segments: [],
-  exerciseRoute: { type: 'NO_DATA', route: [] },
-};
-const SLEEP = { ...INTERVAL, title: null, notes: null, stages: [] };
-const GLUCOSE = {
-  ...INSTANT,
-  level: { inMillimolesPerLiter: 5, inMilligramsPerDeciliter: 90 },
-  specimenSource: 1,
-  mealType: 0,
-  relationToMeal: 0,
-};
 const WINDOW = { startAt: '2026-04-07T22:00:00.000Z', endAt: '2026-04-08T22:00:00.000Z' };
 const TIME_RANGE_FILTER = { operator: 'between', startTime: WINDOW.startAt, endTime: WINDOW.endAt };
 const NO_CHANGES = {

@@ -17,6 +17,12 @@ jest.mock('react-native-reanimated/mock', () => {
   return { ...mock, makeMutable: mock.useSharedValue, useReducedMotion: () => true };
 });
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+// The sheet's scroll view needs a native node handle, which jest does not have.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual('@gorhom/bottom-sheet'),
+  __esModule: true,
+  BottomSheetScrollView: require('react-native').ScrollView,
+}));
 // Nothing has a layout in jest, and FlashList renders no rows without one.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -36,10 +36,11 @@ export function useLogQuery<Data>(
 /** Returns a function to call after a write that does not go through `useLogMutation`. */
 export function useInvalidateLog(): () => void {
   const queryClient = useQueryClient();
-  return useCallback(
-    () => void queryClient.invalidateQueries({ queryKey: [LOG_QUERY_KEY] }),
-    [queryClient],
-  );
+  return useCallback(() => {
+    const filters = { queryKey: [LOG_QUERY_KEY] };
+    // Invalidation does not restart a query's first fetch, whose stale result would count as fresh.
+    void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
+  }, [queryClient]);
 }
 
 /** Writes to the database, then invalidates every log query, also after a failure. */

@@ -81,6 +81,7 @@ const createStyles = (colors: Colors) =>
   StyleSheet.create({
     button: {
       minHeight: 56,
+      maxWidth: '100%',
       justifyContent: 'center',
       paddingHorizontal: SPACING.lg,
       paddingVertical: SPACING.sm,

@@ -47,7 +47,7 @@ export function SegmentedControl<Value extends string | number>({
               collapsable={false}
               style={[styles.segment, isSelected && styles.selectedSegment]}
             >
-              <AppText variant="bodyStrong" color={isSelected ? 'text' : 'textMuted'}>
+              <AppText isCentered variant="bodyStrong" color={isSelected ? 'text' : 'textMuted'}>
                 {option.label}
               </AppText>
             </View>

@@ -10,8 +10,13 @@ import { RADIUS, SPACING, useColors } from '../../theme';
 
 const PULSE_DURATION_MS = 800;
 
+interface SkeletonProps {
+  heights: readonly number[];
+  testID?: string;
+}
+
 /** Pulsing blocks, one per entry of `heights`, in place of cards that are loading. */
-export function Skeleton({ heights }: { heights: readonly number[] }): ReactNode {
+export function Skeleton({ heights, testID = 'skeleton' }: SkeletonProps): ReactNode {
   const backgroundColor = useColors().surfaceRaised;
   const opacity = useSharedValue(0.7);
   useEffect(() => {
@@ -23,7 +28,7 @@ export function Skeleton({ heights }: { heights: readonly number[] }): ReactNode
       accessible
       role="progressbar"
       aria-label="Loading"
-      testID="skeleton"
+      testID={testID}
       style={[styles.column, pulseStyle]}
     >
       {heights.map((height, index) => (

@@ -47,6 +47,8 @@ test('Daylio import', async ({ page }) => {
   await page.getByRole('radio', { name: 'Wobbly: Low' }).click();
   await captureState(page, 'data-daylio', page.getByTestId('import.summary'));
   await captureState(page, 'data-daylio-skipped', page.getByText('Show more skipped rows'));
+  await page.getByTestId('header.back').click();
+  await captureState(page, 'data-daylio-discard', page.getByTestId('dialog.confirm'));
 });
 
 test('drip import', async ({ page }) => {

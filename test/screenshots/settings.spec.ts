@@ -21,6 +21,16 @@ test('settings', async ({ page }) => {
   }
 });
 
+test('backup prompt', async ({ page }) => {
+  await openApp(page, 'demo', '/settings');
+  await captureState(page, 'settings-backup-prompt', page.getByTestId('settings.backupPrompt'));
+});
+
+test('end of the privacy page', async ({ page }) => {
+  await openApp(page, 'empty', '/settings/privacy');
+  await captureState(page, 'settings-privacy-end', page.getByTestId('privacy.permissions'));
+});
+
 test('reminder', async ({ page }) => {
   await openApp(page, 'empty', '/settings/reminder');
   await captureState(page, 'reminder-off');

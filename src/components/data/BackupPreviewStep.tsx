@@ -37,11 +37,11 @@ export function BackupPreviewStep(props: BackupPreviewStepProps): ReactNode {
           <ListRow
             icon="git-merge-outline"
             title="Merged with this phone's log"
-            subtitle="Nothing is removed or added twice. Where both have an entry, the newer edit is kept."
+            subtitle="Nothing is removed or added twice, and the newer edit of an entry is kept. Entries deleted since the backup come back."
           />
           <ListRow
             icon="options-outline"
-            title="Your preferences come back"
+            title="Your preferences are restored"
             subtitle="Units, appearance, tiles and cycle tracking are set as in the backup."
           />
           <ListRow

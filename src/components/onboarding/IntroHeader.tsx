@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
     paddingLeft: SCREEN_MARGIN - SPACING.xs,
     paddingRight: SPACING.xs,
   },
-  step: { flexGrow: 1, marginLeft: SPACING.xs },
+  step: { flexGrow: 1, flexShrink: 0, marginLeft: SPACING.xs },
   link: { flexShrink: 1 },
 });

@@ -85,6 +85,8 @@ const createStyles = (colors: Colors) =>
       width: '100%',
       maxWidth: 420,
       borderRadius: 28,
+      borderWidth: 1,
+      borderColor: colors.border,
       backgroundColor: colors.surface,
       overflow: 'hidden',
     },

@@ -194,6 +194,16 @@ describe('restore and import', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  test('a finished Daylio import can be left without that question', async () => {
+    await renderPickedFile('full_date,time,mood\n2026-04-07,21:00,Wobbly');
+    await pressByLabel('Wobbly: Low');
+    await pressByTestId('import.confirm');
+
+    await pressByTestId('import.done');
+
+    expect(await screen.findByTestId('history')).toBeOnTheScreen();
+  });
+
   test('an imported entry opens from History and can be edited', async () => {
     const services = await renderPickedFile('full_date,time,mood\n2026-04-07,21:00,rad');
     await pressByTestId('import.confirm');

@@ -52,6 +52,12 @@ test('leaves a marker in no byte of the database', async () => {
   expect(hasMarker()).toBe(false);
 });
 
+test('later deletions of single entries still overwrite their bytes', async () => {
+  await deleteAllData(services);
+
+  expect(services.sqlConnection.exec('pragma secure_delete')[0].values).toEqual([[1]]);
+});
+
 test.each(['sync', 'ai'])(
   'waits for a running %s job, whose last write is removed',
   async (kind) => {

@@ -62,6 +62,22 @@ describe('Today', () => {
     expect(screen).toHavePathnameWithParams('/entry/new?type=gut&date=2026-04-08');
   });
 
+  test('opens one form on a double tap', async () => {
+    await renderAppWithEntries();
+    const addButton = screen.getByTestId('today.add.gut');
+    fireEvent.press(addButton);
+    fireEvent.press(addButton);
+    await flushPendingWork();
+    expect(screen.getAllByTestId('form.save', { includeHiddenElements: true })).toHaveLength(1);
+  });
+
+  test('starts a period from the empty Cycle tile', async () => {
+    await renderAppWithEntries([], CYCLE_ON);
+    await pressByTestId('today.tile.cycle');
+    await pressByTestId('form.save');
+    expect(getTile('cycle')).toHaveTextContent(/Day 1/);
+  });
+
   test.each([
     [1, '40%'],
     [2, '100%'],

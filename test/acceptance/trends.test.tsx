@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createTestServices } from '../helpers/createTestServices';
-import { buildEntry, storeEntries } from '../helpers/records';
+import { buildEntry, buildVitalSample, storeEntries, storeVitalSamples } from '../helpers/records';
 import { pressByLabel, pressByTestId, renderApp, typeByTestId } from '../helpers/renderApp';
 
 const PLOT_WIDTH = 300;
@@ -38,6 +38,16 @@ test('shows the latest value and the average, lowest and highest without the gap
   expect(screen.getByTestId('trends.average')).toHaveTextContent('3 of 5');
   expect(screen.getByTestId('trends.lowest')).toHaveTextContent('1 of 5');
   expect(screen.getByTestId('trends.highest')).toHaveTextContent('5 of 5');
+});
+
+test('says that a vital is the average of its day', async () => {
+  const services = await createTestServices();
+  const readings = ['06 07:00', '07 07:00', '08 07:00', '08 09:00'].map((time, index) =>
+    buildVitalSample('hrv', `2026-04-${time}`, 40 + 10 * index),
+  );
+  await storeVitalSamples(services, readings);
+  await renderApp(services, WEEK);
+  expect(await screen.findByTestId('chart')).toHaveTextContent(/65 ms.*each day.s average/);
 });
 
 test('shows "Not enough data yet." with two days', async () => {

@@ -7,8 +7,14 @@ test('list, search and filters', async ({ page }) => {
   await captureState(page, 'history-filled');
   await page.getByTestId('history.toggleSearch').click();
   await page.getByTestId('history.search').fill('long break');
+  await page
+    .getByText(/Took a long break/)
+    .first()
+    .waitFor();
+  await page.getByText('Coffee').first().waitFor({ state: 'detached' });
   await captureState(page, 'history-search');
   await page.getByTestId('history.search').fill('zebra');
+  await page.getByTestId('history.noMatches').waitFor();
   await captureState(page, 'history-no-matches');
   await page.getByTestId('history.clear').click();
   await page.getByTestId('history.filter.meal').click();

@@ -16,6 +16,31 @@ test('Today with data', async ({ page }) => {
   await captureState(page, 'today-filled-end', page.getByText('Water', { exact: true }));
 });
 
+test('a day with wearable data only', async ({ page }) => {
+  const csv = [
+    'personId,date,sleepMinutes,steps,activityMinutes,hrv,rhr',
+    'wearer,2026-04-05,415,6120,35,41.5,62',
+    'wearer,2026-04-06,,140,0,,',
+    'wearer,2026-04-07,462,11850,0,44,61',
+    'wearer,2026-04-08,437,3410,0,39.5,63',
+  ].join('\n');
+  await openApp(page, 'empty');
+  await page.getByTestId('dev.handle').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByTestId('dev.log.openCsv').click();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'daily.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
+  await page.getByTestId('dev.log.wearer').click();
+  await page.getByText('Loaded wearer.').waitFor({ state: 'attached' });
+  await page.reload();
+  await page.getByText('3,410').waitFor();
+  await captureState(page, 'today-wearable');
+  await page.getByTestId('today.tile.activity').click();
+  await page.getByTestId('chart').waitFor();
+  await captureState(page, 'day-steps');
+});
+
 test('Today on a past day', async ({ page }) => {
   await openApp(page, 'demo');
   await page.getByTestId('today.calendar').click();
@@ -29,6 +54,7 @@ test('Today with an empty log', async ({ page }) => {
   await page.getByTestId('today.tile.sleep').waitFor();
   await captureState(page, 'today-empty');
   await page.getByTestId('today.mood.4').click();
+  await page.getByText(/^Good at/).waitFor();
   await captureState(page, 'today-first-mood');
 });
 

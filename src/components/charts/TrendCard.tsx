@@ -35,9 +35,18 @@ export function TrendCard(props: TrendCardProps): ReactNode {
       </Card>
     );
   }
+  // Today shows a vital's latest reading, which differs from its value here.
+  const hasAveragedVital = model.series.some(
+    ({ metric }) => metric.dimension === 'vitals' && metric.aggregation === 'mean',
+  );
   return (
     <Card testID="chart">
       <TrendChart model={model} plotHeight={plotHeight} />
+      {hasAveragedVital && (
+        <AppText variant="caption" color="textMuted" isCentered>
+          Vitals are each day&apos;s average.
+        </AppText>
+      )}
       {secondMetricId && model.series.length === 1 && (
         <AppText variant="caption" color="textMuted" isCentered>
           {getMetric(secondMetricId).label}: not enough data yet.

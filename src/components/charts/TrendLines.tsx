@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart, type LineChartSeries } from 'react-native-chart-kit/v2';
 import Svg, { Path } from 'react-native-svg';
+import { countRuns } from '../../domain/charts/seriesShapes';
 import type { TrendModel, TrendSeries } from '../../domain/charts/trendModel';
 import type { DailySeries } from '../../domain/metrics/dailyValues';
 import { useColors } from '../../theme';
@@ -11,6 +12,8 @@ import { getSeriesColor } from './seriesColor';
 const PLOT_MARGIN = { top: 16, right: 18, bottom: 12, left: 10 };
 const TRANSPARENT_THEME = { background: 'transparent', plotBackground: 'transparent' };
 const MAX_BOLD_LINE_DAY_COUNT = 45;
+/** Below a line with more gaps, the fill turns into stripes that look like data. */
+const MAX_FILLED_RUN_COUNT = 5;
 
 type ChartRow = { dayIndex: number; first: number | null; second: number | null };
 
@@ -20,12 +23,14 @@ function getLineStyle(model: TrendModel, series: TrendSeries): Partial<LineChart
     return { curve: 'step', area: true, strokeWidth: 1, strokeOpacity: 0.6 };
   }
   const isDense = model.dates.length > MAX_BOLD_LINE_DAY_COUNT && !model.isSmoothed;
+  const isFilled = countRuns(series.lineHeights) <= MAX_FILLED_RUN_COUNT;
   return series === model.series[0]
-    ? { curve: 'monotone', area: true, strokeWidth: isDense ? 1.75 : 2.5 }
+    ? { curve: 'monotone', area: isFilled, strokeWidth: isDense ? 1.75 : 2.5 }
     : {
         curve: 'monotone',
         strokeDasharray: isDense ? [2, 3] : [4, 5],
-        strokeWidth: isDense ? 1 : 2,
+        strokeWidth: isDense ? 1 : 1.5,
+        strokeOpacity: 0.8,
       };
 }
 

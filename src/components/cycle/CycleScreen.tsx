@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useFormatter } from '../../context/FormatterContext';
+import { findCycle } from '../../domain/cycle/cycleHistory';
 import type { LocalDate } from '../../domain/dates/localDate';
 import { getMonthRange } from '../../domain/dates/months';
 import { useCycleOverview } from '../../hooks/useCycle';
@@ -20,14 +21,18 @@ export function CycleScreen({ initialDate }: { initialDate: LocalDate }): ReactN
   const [month, setMonth] = useState(() => getMonthRange(initialDate));
   const query = useCycleOverview(month, today);
   const isSelectionVisible = selectedDate >= month.startDate && selectedDate <= month.endDate;
+  const isBeforeFirstPeriod = query.data && !findCycle(query.data.history, selectedDate);
+  const formParams = {
+    type: 'cycle',
+    date: selectedDate,
+    ...(isBeforeFirstPeriod && { kind: 'periodStart' }),
+  };
 
   const addButton = (
     <Button
       icon="add"
       label={`Log for ${selectedDate === today ? 'today' : formatDate(selectedDate, 'long')}`}
-      onPress={() =>
-        router.push({ pathname: '/entry/new', params: { type: 'cycle', date: selectedDate } })
-      }
+      onPress={() => router.navigate({ pathname: '/entry/new', params: formParams })}
       testID="cycle.add"
     />
   );

@@ -28,7 +28,7 @@ export function DayDetailScreen({ type, date, onSelectDate }: DayDetailScreenPro
     <Button
       icon="add"
       label={ADD_LABELS[type]}
-      onPress={() => router.push({ pathname: '/entry/new', params: { type, date } })}
+      onPress={() => router.navigate({ pathname: '/entry/new', params: { type, date } })}
       testID="dayDetail.add"
     />
   );

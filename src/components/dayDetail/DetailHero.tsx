@@ -4,7 +4,7 @@ import { useFormatter } from '../../context/FormatterContext';
 import { listDayStats, listDayTags, type DetailType } from '../../domain/today/dayDetail';
 import type { DaySummary } from '../../domain/today/daySummary';
 import { describeTile } from '../../domain/today/describeTile';
-import { DIMENSION_ICONS } from '../../theme';
+import { DIMENSION_ICONS, useIsLargeText } from '../../theme';
 import { MetricValueText } from '../charts/MetricValueText';
 import { StatGrid } from '../today/StatGrid';
 import { AppText, Badge, Card, DimensionIcon, Divider, EmptyState, Row } from '../ui';
@@ -12,6 +12,7 @@ import { AppText, Badge, Card, DimensionIcon, Divider, EmptyState, Row } from '.
 /** The tile's headline with the figures and tags behind it. */
 export function DetailHero({ type, day }: { type: DetailType; day: DaySummary }): ReactNode {
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const text = describeTile(type, day, formatter);
   if (!text) {
     return (
@@ -19,8 +20,8 @@ export function DetailHero({ type, day }: { type: DetailType; day: DaySummary })
         <EmptyState
           icon={DIMENSION_ICONS[type]}
           color={type}
-          title="Nothing logged on this day"
-          message="Add an entry below, or choose another day."
+          title="No entries on this day"
+          message="Add one below, or choose another day."
           testID="dayDetail.empty"
         />
       </Card>
@@ -32,7 +33,7 @@ export function DetailHero({ type, day }: { type: DetailType; day: DaySummary })
   return (
     <Card isHero testID="dayDetail.hero">
       <Row gap="lg">
-        <DimensionIcon dimension={type} size={56} />
+        {!isLargeText && <DimensionIcon dimension={type} size={56} />}
         <View accessible style={styles.headline}>
           <MetricValueText text={text} variant="title" />
           <AppText color="textMuted" numberOfLines={3}>

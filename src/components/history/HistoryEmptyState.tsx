@@ -18,7 +18,7 @@ export function HistoryEmptyState({ filter, onClearFilter }: HistoryEmptyStatePr
         icon="time"
         title="Nothing logged yet"
         message="Everything you log appears here, day by day, ready to search and edit."
-        action={{ label: 'Log something', onPress: () => router.push('/quick-log') }}
+        action={{ label: 'Log something', onPress: () => router.navigate('/quick-log') }}
         testID="history.empty"
       />
     );

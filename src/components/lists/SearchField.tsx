@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { MIN_TOUCH_TARGET, RADIUS, SPACING, useColors } from '../../theme';
+import { MIN_TOUCH_TARGET, RADIUS, SPACING, useColors, useIsLargeText } from '../../theme';
 import { Icon, IconButton, Row } from '../ui';
 
 const MAX_SEARCH_LENGTH = 100;
@@ -13,13 +13,14 @@ interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'testID'> 
 
 export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <Row style={[styles.box, { backgroundColor: colors.surface }]}>
       <Icon name="search" color="textMuted" />
       <TextInput
         {...props}
         aria-label={label}
-        placeholder={label}
+        placeholder={isLargeText ? 'Search' : label}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.accent}
         maxLength={MAX_SEARCH_LENGTH}

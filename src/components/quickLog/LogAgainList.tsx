@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useFormatter } from '../../context/FormatterContext';
 import { summarizeEntry } from '../../domain/entries/summarizeEntry';
 import type { Suggestion } from '../../domain/logAgain/suggestions';
+import { joinSummaryParts } from '../../domain/text/labels';
+import { useIsLargeText } from '../../theme';
 import { AppText, Chip, DimensionIcon, Icon, ListGroup, ListRow, Row, Section } from '../ui';
 
 interface LogAgainListProps {
@@ -51,21 +53,25 @@ interface SuggestionRowProps extends Pick<LogAgainListProps, 'onLog'> {
 
 function SuggestionRow({ suggestion, onLog }: SuggestionRowProps): ReactNode {
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const { template, catchUpMinute } = suggestion;
   const { title, detail } = summarizeEntry(template, formatter);
   const time = catchUpMinute === null ? null : formatter.formatMinuteOfDay(catchUpMinute);
+  const timeLabel = time ?? 'Now';
   return (
     <ListRow
       title={title}
-      subtitle={detail}
+      subtitle={joinSummaryParts([isLargeText && timeLabel, detail])}
       spokenLabel={`Log ${title}, ${detail}, ${time ? `at ${time}` : 'now'}`}
       maxLineCount={2}
       leading={<DimensionIcon dimension={template.type} />}
       trailing={
         <Row>
-          <AppText variant="caption" color="textMuted">
-            {time ?? 'Now'}
-          </AppText>
+          {!isLargeText && (
+            <AppText variant="caption" color="textMuted">
+              {timeLabel}
+            </AppText>
+          )}
           <Icon name="add-circle" size={28} color="accent" />
         </Row>
       }

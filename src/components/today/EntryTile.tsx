@@ -5,12 +5,12 @@ import { useFormatter } from '../../context/FormatterContext';
 import type { EntryType } from '../../domain/dimensions';
 import { getSeries, type DailySeries } from '../../domain/metrics/dailyValues';
 import { joinMetricText } from '../../domain/metrics/formatMetric';
-import { joinSummaryParts } from '../../domain/text/labels';
 import type { DaySummary } from '../../domain/today/daySummary';
 import { describeTile } from '../../domain/today/describeTile';
 import { MetricValueText } from '../charts/MetricValueText';
 import { Sparkline } from '../charts/Sparkline';
-import { AppText, Row } from '../ui';
+import { Row } from '../ui';
+import { TileCaption } from './TileCaption';
 import { TileFrame } from './TileFrame';
 
 const EMPTY_PROMPTS: Record<EntryType, string> = {
@@ -28,17 +28,6 @@ const EMPTY_PROMPTS: Record<EntryType, string> = {
 const BAR_PITCH = 8;
 const MIN_BAR_COUNT = 3;
 
-const MAX_UNBROKEN_LENGTH = 14;
-
-/** Makes a narrow tile wrap "Energy 3 · Stress 2" at the dot, and not before the last digit. */
-function keepShortPartsTogether(detail: string): string {
-  return joinSummaryParts(
-    detail
-      .split(' · ')
-      .map((part) => (part.length <= MAX_UNBROKEN_LENGTH ? part.replaceAll(' ', '\u00A0') : part)),
-  );
-}
-
 interface EntryTileProps {
   type: EntryType;
   day: DaySummary;
@@ -50,9 +39,11 @@ export function EntryTile({ type, day, isCompact }: EntryTileProps): ReactNode {
   const router = useRouter();
   const text = describeTile(type, day, useFormatter());
   const { date } = day;
-  const openForm = (): void => router.push({ pathname: '/entry/new', params: { type, date } });
+  const isFirstPeriod = type === 'cycle' && !text;
+  const formParams = { type, date, ...(isFirstPeriod && { kind: 'periodStart' }) };
+  const openForm = (): void => router.navigate({ pathname: '/entry/new', params: formParams });
   const openDetail = (): void =>
-    router.push(
+    router.navigate(
       type === 'cycle'
         ? { pathname: '/cycle', params: { date } }
         : { pathname: '/metric/[dimension]', params: { dimension: type, date } },
@@ -77,9 +68,7 @@ export function EntryTile({ type, day, isCompact }: EntryTileProps): ReactNode {
         )}
       </Row>
       {details.map((line, index) => (
-        <AppText key={index} variant="caption" color="textMuted" numberOfLines={3}>
-          {keepShortPartsTogether(line)}
-        </AppText>
+        <TileCaption key={index} text={line} />
       ))}
     </TileFrame>
   );

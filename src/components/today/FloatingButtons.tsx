@@ -43,7 +43,7 @@ export function FloatingButtons({ date, onReturnToToday }: FloatingButtonsProps)
       )}
       <Touchable
         label="Log a meal by voice"
-        onPress={() => router.push({ pathname: '/meal/voice', params: { date } })}
+        onPress={() => router.navigate({ pathname: '/meal/voice', params: { date } })}
         testID="today.voice"
         style={styles.button}
       >
@@ -51,7 +51,7 @@ export function FloatingButtons({ date, onReturnToToday }: FloatingButtonsProps)
       </Touchable>
       <Touchable
         label="Quick log"
-        onPress={() => router.push({ pathname: '/quick-log', params: { date } })}
+        onPress={() => router.navigate({ pathname: '/quick-log', params: { date } })}
         testID="today.quickLog"
         style={[styles.button, styles.mainButton]}
       >

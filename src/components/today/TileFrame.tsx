@@ -78,7 +78,7 @@ const createStyles = (colors: Colors) =>
       marginBottom: SPACING.sm,
     },
     titleText: { flexShrink: 1 },
-    compactTitle: { gap: SPACING.xs },
+    compactTitle: { gap: SPACING.xs, marginRight: ADD_BUTTON_SIZE - 2 },
     addButton: { position: 'absolute', top: 3, right: 3 },
     compactAddButton: { right: 0 },
   });

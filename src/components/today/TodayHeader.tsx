@@ -35,7 +35,7 @@ export function TodayHeader({ date, today, onSelectDate }: TodayHeaderProps): Re
           <IconButton
             icon="settings-outline"
             label="Settings"
-            onPress={() => router.push('/settings')}
+            onPress={() => router.navigate('/settings')}
             testID="today.settings"
           />
         </>

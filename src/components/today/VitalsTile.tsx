@@ -32,13 +32,13 @@ export function VitalsTile({ day, isCompact }: { day: DaySummary; isCompact: boo
   );
   const isEmpty = spokenReadings.length === 0;
   const params = { date: day.date };
-  const openForm = (): void => router.push({ pathname: '/entry/vital', params });
+  const openForm = (): void => router.navigate({ pathname: '/entry/vital', params });
 
   return (
     <TileFrame
       dimension="vitals"
       spokenContent={isEmpty ? `nothing logged, ${EMPTY_PROMPT}` : spokenReadings.join(', ')}
-      onOpen={isEmpty ? openForm : () => router.push({ pathname: '/metric/vitals', params })}
+      onOpen={isEmpty ? openForm : () => router.navigate({ pathname: '/metric/vitals', params })}
       isCompact={isCompact}
       onAdd={openForm}
     >

@@ -6,7 +6,7 @@ export const ADD_LABELS: Record<Dimension, string> = {
   mood: 'Add mood',
   meal: 'Add meal',
   activity: 'Add activity',
-  gut: 'Add gut check-in',
+  gut: 'Add gut entry',
   substance: 'Add substance',
   cycle: 'Add period or symptoms',
   weight: 'Add weight',

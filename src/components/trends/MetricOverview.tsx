@@ -9,6 +9,7 @@ import {
 } from '../../domain/metrics/dailyValues';
 import { formatMetricAverage } from '../../domain/metrics/formatMetric';
 import { getMetric, type MetricId } from '../../domain/metrics/metric';
+import { useIsLargeText } from '../../theme';
 import { Sparkline } from '../charts/Sparkline';
 import { DimensionIcon, IconTile, ListGroup, ListRow, Section } from '../ui';
 
@@ -55,6 +56,7 @@ interface OverviewRowProps {
 function OverviewRow({ metricId, values, onPress }: OverviewRowProps): ReactNode {
   const { label, dimension } = getMetric(metricId);
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const statistics = summarizeSeries(values);
   if (!statistics) return null;
   const average = formatMetricAverage(metricId, statistics.mean, formatter);
@@ -65,11 +67,13 @@ function OverviewRow({ metricId, values, onPress }: OverviewRowProps): ReactNode
       maxLineCount={2}
       leading={<DimensionIcon dimension={dimension} />}
       trailing={
-        <Sparkline
-          values={averageBuckets(values, BAR_COUNT)}
-          extent={statistics}
-          color={dimension}
-        />
+        !isLargeText && (
+          <Sparkline
+            values={averageBuckets(values, BAR_COUNT)}
+            extent={statistics}
+            color={dimension}
+          />
+        )
       }
       onPress={onPress}
       testID={`trends.row.${metricId}`}

@@ -28,7 +28,7 @@ export function TrendsContent(props: TrendsContentProps): ReactNode {
         icon="analytics"
         title="Not enough data yet."
         message={`Nothing is logged in these ${dailyValues.dates.length} days. Three days of anything are enough for a first chart.`}
-        action={{ label: 'Log something', onPress: () => router.push('/quick-log') }}
+        action={{ label: 'Log something', onPress: () => router.navigate('/quick-log') }}
         testID="trends.empty"
       />
     );

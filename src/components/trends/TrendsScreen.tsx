@@ -57,7 +57,7 @@ export function TrendsScreen({ params }: { params: TrendParams }): ReactNode {
             <IconButton
               icon="share-outline"
               label="Share a report"
-              onPress={() => router.push('/settings/report')}
+              onPress={() => router.navigate('/settings/report')}
               testID="trends.share"
             />
           }
@@ -80,7 +80,7 @@ export function TrendsScreen({ params }: { params: TrendParams }): ReactNode {
               secondMetricId={secondMetricId}
               onSelect={(id) => router.setParams(assignMetric(shownParams, 'metric', id))}
               onChoose={(slot) =>
-                router.push({ pathname: '/choose-metric', params: { ...shownParams, slot } })
+                router.navigate({ pathname: '/choose-metric', params: { ...shownParams, slot } })
               }
             />
           )

@@ -31,6 +31,12 @@ export function keepIsolatedValues(values: DailySeries): DailySeries {
   return values.map((value, index) => (isGap(index - 1) && isGap(index + 1) ? value : null));
 }
 
+/** Returns the number of unbroken runs of values. */
+export function countRuns(values: DailySeries): number {
+  return values.filter((value, index) => value !== null && (values[index - 1] ?? null) === null)
+    .length;
+}
+
 /** Returns the means of bucketCount consecutive parts of nearly equal length. */
 export function averageBuckets(values: DailySeries, bucketCount: number): DailySeries {
   const getStartIndex = (bucket: number): number =>

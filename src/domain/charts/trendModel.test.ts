@@ -47,7 +47,7 @@ test('snaps a position to the nearest day with data', () => {
 describe('axes', () => {
   test.each([
     ['sleepMinutes', [330, 420, 510], ['5 h', '6 h', '7 h', '8 h', '9 h']],
-    ['activityMinutes', [25, 30, 48], ['0 m', '15 m', '30 m', '45 m', '60 m']],
+    ['activityMinutes', [25, 30, 48], ['0 min', '15 min', '30 min', '45 min', '60 min']],
     ['steps', [4000, 8000, 9500], ['0', '2.5k', '5k', '7.5k', '10k']],
     ['spo2', [99, 100, 100], ['96', '97', '98', '99', '100']],
     ['bloating', [0, 0, 1], ['0', '1', '2', '3']],

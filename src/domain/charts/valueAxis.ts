@@ -85,7 +85,7 @@ export function buildValueAxis(
       const isInHours = max > MAX_MINUTE_LABEL;
       const ticks = listTicks({ min, max }, isInHours ? HOUR_STEPS : MINUTE_STEPS, intervalCount);
       return createAxis(ticks, (tick) =>
-        isInHours ? `${formatter.formatNumber(tick / minutesInHour, 1)} h` : `${tick} m`,
+        isInHours ? `${formatter.formatNumber(tick / minutesInHour, 1)} h` : `${tick} min`,
       );
     }
     case 'quantity': {

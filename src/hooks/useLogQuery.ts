@@ -39,7 +39,9 @@ export function useInvalidateLog(): () => void {
   return useCallback(() => {
     const filters = { queryKey: [LOG_QUERY_KEY] };
     // Invalidation does not restart a query's first fetch, whose stale result would count as fresh.
-    void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
+    void queryClient
+      .cancelQueries({ ...filters, type: 'active' })
+      .then(() => queryClient.invalidateQueries(filters));
   }, [queryClient]);
 }
 

@@ -30,7 +30,7 @@ const METRIC_OPTIONS = TYPED_VITAL_METRICS.map((value) => ({
   label: TYPED_VITALS[value].label,
 }));
 const METRIC_ICONS: Record<TypedVitalMetric, IconName> = {
-  hydration: 'water',
+  hydration: 'pint',
   bodyTemp: 'thermometer',
 };
 

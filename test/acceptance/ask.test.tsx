@@ -2,7 +2,7 @@ import { act, screen, within } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { FAKE_REFUSAL } from '../../dev/FakeAiClient';
 import { chatMessages } from '../../src/db/schema/ai';
-import { getLastSentText, openAsk, pauseHistoryRead, sendQuestion } from '../helpers/aiRoutes';
+import { openAsk, pauseHistoryRead, sendQuestion } from '../helpers/aiRoutes';
 import { AI_ON_SETTINGS } from '../helpers/aiSettings';
 import { createTestServices, type TestServices } from '../helpers/createTestServices';
 import { pressByLabel, pressByTestId, renderApp, typeByTestId } from '../helpers/renderApp';
@@ -21,11 +21,11 @@ describe('asking', () => {
     expect(screen.getByTestId('ask.input')).toHaveDisplayValue('');
   });
 
-  test('sends a suggested question with one tap', async () => {
+  test('puts a suggested question in the field, and sends nothing yet', async () => {
     const services = await openAsk();
     await pressByLabel('Which foods upset my gut?');
-    await screen.findByTestId('ask.answer');
-    expect(JSON.parse(getLastSentText(services)).question).toBe('Which foods upset my gut?');
+    expect(screen.getByTestId('ask.input')).toHaveDisplayValue('Which foods upset my gut?');
+    expect(services.aiClient.calls).toEqual([]);
   });
 
   test('renders neither images nor links', async () => {

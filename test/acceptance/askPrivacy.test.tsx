@@ -43,6 +43,19 @@ test('previews the exact text that it then sends', async () => {
   expect(getLastSentText(services)).toBe(previewedText);
 });
 
+test('previews the notes and the medication names that would be sent', async () => {
+  const services = await openAsk();
+  const dose = { kind: 'other', name: 'Sertraline', amount: 50, unit: 'mg' } as const;
+  await storeEntries(services, [buildEntry('substance', '2026-04-07 08:00', dose)]);
+  await typeByTestId('ask.input', 'What do my notes say?');
+
+  await pressByTestId('ai.seeWhatIsSent');
+
+  expect(await screen.findByTestId('ai.sentData')).toHaveTextContent(
+    new RegExp(`Sertraline.*${NOTE_MARKER}`),
+  );
+});
+
 test('sends no note and no key with an ordinary question', async () => {
   const services = await openAsk();
   await services.secretStore.writeAiKey({ host: 'ai.test', apiKey: 'test-key' });

@@ -39,15 +39,21 @@ test('ask', async ({ page }) => {
   await page.getByTestId('ai.seeWhatIsSent').click();
   await expect(page.getByTestId('ai.sentData')).toBeVisible();
   await captureState(page, 'ask-sent-data');
+  await captureState(page, 'ask-sent-notes', page.getByTestId('ai.sentData.toggle'));
   await page.getByTestId('ai.sentData.toggle').click();
   await captureState(page, 'ask-sent-text', page.getByText('Your data', { exact: true }));
 });
 
 test('ask problems', async ({ page }) => {
   await openAskWithAiOn(page, 'demo');
+  await pressDevControls(page, 'dev.ai.mode.refusal');
+  await sendQuestion(page, 'Which illness do I have?');
+  await expect(page.getByTestId('ask.retry')).toBeVisible();
+  await captureState(page, 'ask-refused');
+
   await pressDevControls(page, 'dev.ai.mode.keyRejected');
   await sendQuestion(page, 'I have had chest pain since this morning. Is it linked to my coffee?');
-  await expect(page.getByTestId('ask.retry')).toBeVisible();
+  await expect(page.getByTestId('ask.retry')).toHaveCount(2);
   await captureState(page, 'ask-urgent');
 
   await pressDevControls(page, 'dev.online');
@@ -81,6 +87,9 @@ test('ai insights', async ({ page }) => {
   await expect(page.getByTestId('ai.failure')).toBeVisible();
   await pressDevControls(page, 'dev.online');
   await captureState(page, 'ai-insights-failed', page.getByTestId('insights.generate'));
+
+  await page.getByText('Open AI settings').click();
+  await captureState(page, 'ai-settings-muted', page.getByTestId('aiSettings.unmute'));
 });
 
 test('ai insights progress', async ({ page }) => {

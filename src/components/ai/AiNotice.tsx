@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: SPACING.xs + 1,
     minHeight: MIN_TOUCH_TARGET,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.input,
   },
   text: { flexShrink: 1 },

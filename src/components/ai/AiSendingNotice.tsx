@@ -43,7 +43,7 @@ export function AiSendingNotice(props: AiSendingNoticeProps): ReactNode {
       />
       <Dialog
         title="What is sent"
-        message={`This goes to ${host}, and only when you tap. Its own policy decides how long it keeps it.`}
+        message={`This goes to ${host}, and only when you tap. That provider decides how long to keep it.`}
         dismissLabel="Close"
         isVisible={isDialogVisible}
         onDismiss={() => setIsDialogVisible(false)}

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { isUrgentQuestion } from '../../domain/ai/questionTopics';
-import { useAiAccess, useAiBlocker } from '../../hooks/ai/useAiAccess';
+import { useAiAccess } from '../../hooks/ai/useAiAccess';
 import { useChat } from '../../hooks/ai/useChat';
 import { useChatDraft } from '../../hooks/ai/useChatDraft';
 import { useSetting } from '../../hooks/useSettings';
@@ -18,7 +18,6 @@ export function AskScreen(): ReactNode {
   const chat = useChat();
   const draftState = useChatDraft();
   const isAiOn = useAiAccess().status === 'on';
-  const isBlocked = useAiBlocker() !== null;
   const cycleEnabled = useSetting('cycleEnabled');
   const [isClearDialogVisible, setIsClearDialogVisible] = useState(false);
 
@@ -31,9 +30,6 @@ export function AskScreen(): ReactNode {
   );
   const latestQuestion = messages?.filter((message) => message.role === 'user').at(-1);
   const hasSuggestionChips = latestQuestion && !isUrgentQuestion(latestQuestion.text);
-  // Offline, a suggestion waits in the field until it can be sent.
-  const selectSuggestion = (question: string): void =>
-    isBlocked ? draftState.setText(question) : chat.sendQuestion({ question, hasNotes: false });
 
   const clearButton = hasMessages && (
     <IconButton
@@ -66,7 +62,7 @@ export function AskScreen(): ReactNode {
                 {!isAiOn && consentToggle}
                 <SuggestionList
                   suggestions={suggestions}
-                  onSelect={isAiOn ? selectSuggestion : null}
+                  onSelect={isAiOn ? draftState.setText : null}
                 />
               </AskWelcome>
             )
@@ -78,7 +74,6 @@ export function AskScreen(): ReactNode {
           chat={chat}
           draftState={draftState}
           suggestions={hasSuggestionChips ? suggestions : []}
-          onSelectSuggestion={selectSuggestion}
         />
       )}
       {!isAiOn && hasMessages && (

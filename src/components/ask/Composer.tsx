@@ -5,7 +5,7 @@ import { useAiBlocker } from '../../hooks/ai/useAiAccess';
 import type { Chat } from '../../hooks/ai/useChat';
 import type { ChatDraftState } from '../../hooks/ai/useChatDraft';
 import { useChatRequest } from '../../hooks/ai/useChatRequest';
-import { SCREEN_MARGIN, SPACING } from '../../theme';
+import { SCREEN_MARGIN, SPACING, useIsLargeText } from '../../theme';
 import { AiFailureBanner } from '../ai/AiFailureBanner';
 import { AiSendingNotice } from '../ai/AiSendingNotice';
 import { SentData } from '../ai/SentData';
@@ -18,19 +18,15 @@ interface ComposerProps {
   chat: Chat;
   draftState: ChatDraftState;
   suggestions: readonly SuggestedQuestion[];
-  onSelectSuggestion: (text: string) => void;
 }
 
-export function Composer({
-  chat,
-  draftState,
-  suggestions,
-  onSelectSuggestion,
-}: ComposerProps): ReactNode {
+export function Composer({ chat, draftState, suggestions }: ComposerProps): ReactNode {
   const { action, sendQuestion } = chat;
   const { text, setText, draft, toggleNotes, error, clearDraft } = draftState;
   const isBlocked = useAiBlocker() !== null;
-  const hasSuggestions = suggestions.length > 0 && text === '' && !action.isRunning;
+  // Large text leaves too little room for the conversation.
+  const isLargeText = useIsLargeText();
+  const hasSuggestions = suggestions.length > 0 && text === '' && !action.isRunning && !isLargeText;
 
   return (
     <View style={styles.composer}>
@@ -45,7 +41,7 @@ export function Composer({
             <Chip
               key={suggestion.text}
               label={suggestion.text}
-              onPress={() => onSelectSuggestion(suggestion.text)}
+              onPress={() => setText(suggestion.text)}
               testID="ask.suggestion"
             />
           ))}
@@ -74,7 +70,7 @@ export function Composer({
           onStop={action.cancel}
         />
         <AiSendingNotice
-          subject="a summary"
+          subject={draft.hasNotes ? 'a summary and notes' : 'a summary'}
           isRunning={action.isRunning}
           disabledReason={error && 'Nothing is sent.'}
         >

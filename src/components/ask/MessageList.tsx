@@ -2,10 +2,11 @@ import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { ChatMessage } from '../../domain/ai/chatMessage';
+import { NOT_MEDICAL_NOTE } from '../../domain/notices';
 import { useAiBlocker } from '../../hooks/ai/useAiAccess';
 import type { Chat } from '../../hooks/ai/useChat';
 import { SCREEN_MARGIN, SPACING } from '../../theme';
-import { Button } from '../ui';
+import { AppText, Button } from '../ui';
 import { AnswerBubble, PendingAnswerBubble } from './AnswerBubble';
 import { QuestionBubble } from './QuestionBubble';
 
@@ -77,6 +78,11 @@ export function MessageList({ messages, chat }: MessageListProps): ReactNode {
         {messages.slice(latestIndex).map(renderMessage)}
         {latestMessage?.status === 'sending' && action.isRunning && <PendingAnswerBubble />}
       </View>
+      {latestMessage?.role === 'assistant' && (
+        <AppText variant="caption" color="textMuted" isCentered>
+          {NOT_MEDICAL_NOTE}
+        </AppText>
+      )}
     </ScrollView>
   );
 }

@@ -94,5 +94,5 @@ const createStyles = (colors: Colors) =>
       marginRight: -SPACING.sm,
       marginBottom: -SPACING.sm,
     },
-    failureText: { flexShrink: 1, paddingVertical: SPACING.sm, paddingRight: SPACING.xs },
+    failureText: { flexShrink: 1, paddingVertical: SPACING.sm, paddingRight: SPACING.sm },
   });

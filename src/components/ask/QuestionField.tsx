@@ -37,7 +37,7 @@ export function QuestionField(props: QuestionFieldProps): ReactNode {
         value={text}
         onChangeText={onChangeText}
         aria-label={PLACEHOLDER}
-        placeholder={PLACEHOLDER}
+        placeholder={isLargeText ? 'Your question' : PLACEHOLDER}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.accent}
         autoComplete="off"

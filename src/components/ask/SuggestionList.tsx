@@ -17,7 +17,7 @@ export function SuggestionList({ suggestions, onSelect }: SuggestionListProps): 
             key={text}
             title={text}
             leading={<DimensionIcon dimension={dimension} />}
-            trailing={onSelect && <Icon name="arrow-up" size={18} color="textMuted" />}
+            trailing={onSelect && <Icon name="add" size={22} color="accent" />}
             onPress={onSelect ? () => onSelect(text) : undefined}
             testID="ask.suggestion"
           />

@@ -5,7 +5,7 @@ export interface SuggestedQuestion {
   dimension: Dimension;
 }
 
-/** None mentions notes, since a suggestion is sent without the notes chip. */
+/** A suggestion only fills the field, so that a stray tap never sends the log. */
 export const SUGGESTED_QUESTIONS: readonly SuggestedQuestion[] = [
   { text: 'What helps my sleep?', dimension: 'sleep' },
   { text: 'Which foods upset my gut?', dimension: 'gut' },

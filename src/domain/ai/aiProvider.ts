@@ -28,7 +28,7 @@ const baseUrlSchema = z
     if (!url) return rejectUrl("That isn't a web address.");
     const isLoopback = url.protocol === 'http:' && LOOPBACK_HOSTNAMES.includes(url.hostname);
     if (url.protocol !== 'https:' && !isLoopback) {
-      return rejectUrl('Use an https address, so that your data is encrypted on its way.');
+      return rejectUrl('Use an https address, so that your data is encrypted.');
     }
     if (url.username || url.password || url.search) {
       return rejectUrl('Remove the sign-in details or the part from "?". A key goes in API key.');

@@ -1,7 +1,7 @@
 import pluralize from 'pluralize';
 import { DIMENSION_LABELS, DIMENSIONS } from '../dimensions';
 import { getMetric } from '../metrics/metric';
-import { joinSummaryParts } from '../text/labels';
+import { deduplicateLabels, joinSummaryParts } from '../text/labels';
 import type { AiRequest, ChatInput, LogSummary } from './aiRequest';
 import { countTableDates } from './metricTables';
 
@@ -22,6 +22,22 @@ function describeMetrics(metrics: LogSummary['metrics']): string {
     (dimension) => DIMENSION_LABELS[dimension].plural,
   );
   return `${pluralize('measure', metrics.length, true)} from ${labels.join(', ')}`;
+}
+
+/** These can be the user's own words, such as the name of a medication. */
+function describeNames({ metrics, candidatePatterns }: LogSummary): RequestPart {
+  const ids = new Set([
+    ...metrics.map(({ id }) => id),
+    ...candidatePatterns.flatMap(({ predictor, outcome }) => [predictor, outcome]),
+  ]);
+  const labels = [...ids]
+    .map(getMetric)
+    .filter(({ family }) => family !== null && family !== 'phase')
+    .map(({ label }) => label);
+  return {
+    title: 'Names of foods, tags and substances',
+    detail: deduplicateLabels(labels).join(', '),
+  };
 }
 
 function describeLogSummary({
@@ -46,7 +62,6 @@ function describeChatInput(input: ChatInput): RequestPart[] {
   const olderDayCount = countTableDates(input.namedMonthTables);
   return [
     { title: 'Your question', detail: question || 'Whatever you type' },
-    ...describeCount(notes.length, 'note', 'Because your question mentions notes'),
     ...describeLogSummary(input),
     ...describeCount(monthCount, 'month', 'From before the last 90 days', 'Averages for '),
     ...describeCount(
@@ -56,6 +71,8 @@ function describeChatInput(input: ChatInput): RequestPart[] {
       'Daily values for ',
     ),
     ...describeCount(earlierMessages.length, 'earlier message', 'From this conversation'),
+    describeNames(input),
+    ...describeCount(notes.length, 'note', notes.map(({ text }) => `“${text}”`).join('\n')),
   ];
 }
 
@@ -75,6 +92,7 @@ function listRequestParts({ call, input }: AiRequest): RequestPart[] {
       return [
         ...describeLogSummary(input),
         ...describeCount(input.mutedTopics.length, 'topic', 'Rated down, so not to be repeated'),
+        describeNames(input),
       ];
     case 'sendChatMessage':
       return describeChatInput(input);

@@ -18,7 +18,6 @@ export const RECENT_DAY_COUNT = 90;
 /** Leaves 2 kB of the 60 kB limit for the model's name and `response_format`. */
 const MAX_MESSAGES_BYTES = 58_000;
 const MAX_METRIC_COUNT = 80;
-const METRIC_COUNT_STEP = 4;
 const MAX_PATTERN_COUNT = 40;
 
 export interface RecentLog {
@@ -66,13 +65,13 @@ export function fitRequestToLimit<Request extends AiRequest>(
   rankedIds: readonly MetricId[],
   buildRequest: (ids: readonly MetricId[]) => Request,
 ): Request {
-  let ids = rankedIds.slice(0, MAX_METRIC_COUNT);
-  let request = buildRequest(ids);
-  while (ids.length > 0 && countRequestBytes(request) > MAX_MESSAGES_BYTES) {
-    ids = ids.slice(0, -METRIC_COUNT_STEP);
-    request = buildRequest(ids);
+  let metricCount = Math.min(rankedIds.length, MAX_METRIC_COUNT);
+  for (;;) {
+    const request = buildRequest(rankedIds.slice(0, metricCount));
+    const byteCount = countRequestBytes(request);
+    if (byteCount <= MAX_MESSAGES_BYTES || metricCount === 0) return request;
+    metricCount = Math.floor((metricCount * MAX_MESSAGES_BYTES) / byteCount);
   }
-  return request;
 }
 
 export function hasCycleMetrics({ metrics, candidatePatterns }: LogSummary): boolean {

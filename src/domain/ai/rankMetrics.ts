@@ -1,12 +1,13 @@
 import { listMetricIds, type DailyValues } from '../metrics/dailyValues';
-import { getMetric, type MetricId } from '../metrics/metric';
+import { getMetric, type MetricFamily, type MetricId } from '../metrics/metric';
 import type { GradedPair } from '../patterns/pattern';
 import { normalizeLabel } from '../text/labels';
 
 const MAX_FREQUENT_FOOD_COUNT = 15;
 const MIN_FREQUENT_FOOD_DAY_COUNT = 3;
+const MAX_FREQUENT_TAG_COUNT = 10;
 
-/** These refine another metric, so they rank after the other fixed metrics. */
+/** These refine another metric, so they rank after frequent tags and foods. */
 const DETAIL_METRIC_IDS: readonly MetricId[] = [
   'asleepMinutes',
   'deepSleepMinutes',
@@ -42,7 +43,7 @@ function isNamedIn(questionWords: string, id: MetricId): boolean {
 
 /**
  * Returns the metrics worth sending, most useful first: those that the question names, those in
- * shown patterns, the fixed ones, tags and frequent foods, and those in weak patterns.
+ * shown patterns, the main ones, frequent tags and foods, the rest, and those in weak patterns.
  */
 export function rankMetrics(input: RankingInput): MetricId[] {
   const { recentValues, olderValues, candidatePatterns, question, isCycleIncluded } = input;
@@ -52,7 +53,9 @@ export function rankMetrics(input: RankingInput): MetricId[] {
   const familyIds = ids
     .filter((id) => getMetric(id).family !== null)
     .sort((a, b) => getDayCount(b) - getDayCount(a));
-  const isFood = (id: MetricId): boolean => getMetric(id).family === 'food';
+  const listFamilyIds = (...families: MetricFamily[]): MetricId[] =>
+    familyIds.filter((id) => families.some((family) => family === getMetric(id).family));
+  const tagIds = listFamilyIds('factor', 'substance', 'symptom');
   const listPatternIds = (isWeak: boolean): MetricId[] =>
     candidatePatterns
       .filter((pattern) => (pattern.evidenceGrade === 'weak') === isWeak)
@@ -63,12 +66,13 @@ export function rankMetrics(input: RankingInput): MetricId[] {
     ...ids.filter((id) => isNamedIn(questionWords, id)),
     ...listPatternIds(false),
     ...ids.filter((id) => getMetric(id).family === null && !DETAIL_METRIC_IDS.includes(id)),
-    ...familyIds.filter((id) => getMetric(id).family === 'trigger'),
-    ...ids.filter((id) => DETAIL_METRIC_IDS.includes(id)),
-    ...familyIds
-      .filter((id) => isFood(id) && getDayCount(id) >= MIN_FREQUENT_FOOD_DAY_COUNT)
+    ...listFamilyIds('phase', 'trigger'),
+    ...tagIds.slice(0, MAX_FREQUENT_TAG_COUNT),
+    ...listFamilyIds('food')
+      .filter((id) => getDayCount(id) >= MIN_FREQUENT_FOOD_DAY_COUNT)
       .slice(0, MAX_FREQUENT_FOOD_COUNT),
-    ...familyIds.filter((id) => !isFood(id)),
+    ...ids.filter((id) => DETAIL_METRIC_IDS.includes(id)),
+    ...tagIds,
     ...listPatternIds(true),
   ]);
   // The values may have been read over several transactions, while tracking was briefly on.

@@ -23,7 +23,7 @@ export interface Chat {
   /** The draft of the question that is being sent. */
   pendingDraft: ChatDraft | null;
   /** Calls onStored once the question is in the conversation, so that the draft can be cleared. */
-  sendQuestion: (draft: ChatDraft, onStored?: () => void) => void;
+  sendQuestion: (draft: ChatDraft, onStored: () => void) => void;
   retryQuestion: (question: ChatMessage) => void;
   clearMessages: () => void;
 }

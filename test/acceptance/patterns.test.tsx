@@ -3,7 +3,9 @@ import { router } from 'expo-router';
 import { createRandom } from '../../dev/demo/random';
 import { getRangeEndingOn, listDates } from '../../src/domain/dates/localDate';
 import { NOT_MEDICAL_NOTE, NOT_MEDICAL_NOTICE } from '../../src/domain/notices';
+import { syncHealthData } from '../../src/usecases/health/syncHealthData';
 import { createTestServices } from '../helpers/createTestServices';
+import { buildHubRecord, createConnectedServices } from '../helpers/hubRecords';
 import { buildEntry, storeEntries } from '../helpers/records';
 import { flushPendingWork, pressByLabel, pressByTestId, renderApp } from '../helpers/renderApp';
 
@@ -87,6 +89,23 @@ describe('Insights', () => {
     services.sqlFaults.fault.setValue('none');
     fireEvent.press(within(error).getByLabelText('Try again'));
     expect(await screen.findByTestId(CAFFEINE_CARD)).toBeOnTheScreen();
+  });
+
+  test('includes records that a sync imports during the first scan', async () => {
+    const services = await createConnectedServices({ types: ['hrv'] });
+    await storeEntries(services, buildCaffeineLog().slice(-8));
+    await renderApp(services);
+    services.healthHub.upsertRecords([buildHubRecord('hrv', '2026-03-20 07:00')]);
+    // Each step of the scan now fills a time slice, so the scan waits for a timer after each.
+    let nowMs = 0;
+    const nowSpy = jest.spyOn(performance, 'now').mockImplementation(() => (nowMs += 100));
+    fireEvent.press(screen.getByTestId('tab.insights'));
+    await flushPendingWork(1);
+    nowSpy.mockRestore();
+
+    await act(() => syncHealthData(services));
+
+    expect(await screen.findByText('6 of 30 days logged')).toBeOnTheScreen();
   });
 
   test('drops a pattern when an entry behind it is edited', async () => {

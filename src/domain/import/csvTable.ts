@@ -58,13 +58,18 @@ function findHeader(lines: readonly string[]): Header {
   );
 }
 
-/** drip doubles the quotes in a field without enclosing it, which a CSV parser misreads. */
-function encloseFieldsWithDoubledQuotes(text: string, delimiter: string): string {
-  const enclosedField = `"[^"]*(?:""[^"]*)*"(?=[${delimiter}\\n]|$)`;
-  const fieldPattern = new RegExp(`${enclosedField}|([^${delimiter}\\n]+)`, 'g');
-  return text.replace(fieldPattern, (field, bareField?: string) =>
-    bareField?.includes('""') && !bareField.replace(/""/g, '').includes('"') ? `"${field}"` : field,
-  );
+/**
+ * Corrects two forms that a CSV parser misreads: spaces around an enclosed field, and drip's doubled
+ * quotes in a field that is not enclosed.
+ */
+function normalizeQuotes(text: string, { format, delimiter }: Header): string {
+  const paddedField = ` *("[^"]*(?:""[^"]*)*") *(?=[${delimiter}\\n]|$)`;
+  const fieldPattern = new RegExp(`${paddedField}|[^${delimiter}\\n]+`, 'g');
+  return text.replace(fieldPattern, (field, enclosedField?: string) => {
+    if (enclosedField) return enclosedField;
+    const hasOnlyDoubledQuotes = field.includes('""') && !field.replace(/""/g, '').includes('"');
+    return format === 'drip' && hasOnlyDoubledQuotes ? `"${field}"` : field;
+  });
 }
 
 /** A spreadsheet that expects another delimiter reads a whole line as one cell, and encloses it. */
@@ -81,7 +86,8 @@ function isMergedRow(cells: readonly string[], delimiter: string, columnCount: n
 export function readCsvTable(fileText: string): CsvTable {
   const text = fileText.replace(/\r\n?/g, '\n');
   const firstLines = text.split('\n', HEADER_SEARCH_LINE_COUNT);
-  const { format, delimiter, lineIndex, columnKeys } = findHeader(firstLines);
+  const header = findHeader(firstLines);
+  const { format, delimiter, lineIndex, columnKeys } = header;
   const repeatedKey = columnKeys.find((key, index) => key && columnKeys.indexOf(key) < index);
   if (repeatedKey) {
     throw new InvalidFileError(`Two columns are named ${quoteCell(repeatedKey)}. Remove one.`);
@@ -90,7 +96,7 @@ export function readCsvTable(fileText: string): CsvTable {
   const body = text.slice(firstLines.slice(0, lineIndex + 1).join('\n').length + 1);
   const firstRowNumber = lineIndex + 2;
   const { data, errors } = Papa.parse<string[]>(
-    format === 'drip' ? encloseFieldsWithDoubledQuotes(body, delimiter) : body,
+    normalizeQuotes(body, header),
     { delimiter, newline: '\n' },
   );
   if (errors[0]) {

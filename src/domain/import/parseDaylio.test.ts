@@ -29,6 +29,12 @@ test('reads times, factors, titles, scales and formatted notes', () => {
   ]);
 });
 
+test('ignores spaces around a quoted field', () => {
+  expect(parseRows('2026-01-05, 10:00, good, "work | run" , "Late, but fine"')).toEqual(
+    parseRows('2026-01-05,10:00,good,"work | run","Late, but fine"'),
+  );
+});
+
 test('groups labels regardless of case and spaces', () => {
   expect(countMoodLabels(parseMoods(FIXTURE))).toContainEqual({
     key: 'wobbly',

@@ -11,7 +11,7 @@ export default defineConfig({
   // The first page load waits for Metro to bundle the app.
   timeout: 300_000,
   expect: { timeout: 30_000 },
-  workers: Number(process.env.PREVIEW_WORKERS ?? 1),
+  workers: '50%',
   fullyParallel: true,
   reporter: 'list',
   use: {

@@ -4,13 +4,6 @@ import { buildEntry, listStoredEntries } from '../helpers/records';
 import { flushPendingWork, pressByTestId } from '../helpers/renderApp';
 import { getTile, renderAppWithEntries } from '../helpers/today';
 
-// The library's scroll view needs a native node handle, which jest does not have.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  ...jest.requireActual('@gorhom/bottom-sheet'),
-  __esModule: true,
-  BottomSheetScrollView: require('react-native').ScrollView,
-}));
-
 describe('Quick log', () => {
   const usualCoffee = buildEntry('substance', '2026-04-06 08:00');
 

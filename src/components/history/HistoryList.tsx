@@ -53,7 +53,9 @@ export function HistoryList(props: HistoryListProps): ReactNode {
       getItemKey={getRecordKey}
       renderItem={renderRecord}
       onEndReached={onEndReached}
-      ListFooterComponent={hasMore ? <Skeleton heights={[62]} /> : null}
+      ListFooterComponent={
+        hasMore ? <Skeleton heights={[62]} testID="history.loadingMore" /> : null
+      }
       testID="history.list"
     />
   );

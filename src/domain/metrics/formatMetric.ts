@@ -1,4 +1,3 @@
-import { minutesInHour } from 'date-fns/constants';
 import { formatDuration, type Formatter } from '../format/formatter';
 import {
   convertDifferenceToDisplayUnit,
@@ -46,9 +45,7 @@ export function getValueText(id: MetricId, value: number, formatter: Formatter):
   const { scale } = getMetric(id);
   switch (scale.kind) {
     case 'duration':
-      return Math.round(value) < minutesInHour
-        ? { amount: formatter.formatNumber(value), unit: 'min' }
-        : { amount: formatDuration(value), unit: '' };
+      return { amount: formatDuration(value), unit: '' };
     case 'timeOfDay':
       return { amount: formatter.formatMinuteOfDay(value), unit: '' };
     case 'presence':

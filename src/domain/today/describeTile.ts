@@ -1,3 +1,4 @@
+import { minutesInHour } from 'date-fns/constants';
 import pluralize from 'pluralize';
 import { getCycleStatus } from '../cycle/cycleStatus';
 import { describeLateness, describePhase } from '../cycle/describeCycle';
@@ -98,8 +99,11 @@ const describeActivity: DescribeTile = (day, formatter) => {
     if (steps === null) return null;
     return { ...getValueText('steps', steps, formatter), detail: 'No workout', metricId: 'steps' };
   }
+  const minutes = getDayValue(day, 'activityMinutes') ?? 0;
   return {
-    ...getValueText('activityMinutes', getDayValue(day, 'activityMinutes') ?? 0, formatter),
+    ...(minutes < minutesInHour
+      ? { amount: formatter.formatNumber(minutes), unit: 'min' }
+      : getValueText('activityMinutes', minutes, formatter)),
     detail: joinSummaryParts([
       deduplicateLabels(kinds).join(', '),
       steps !== null && formatMetricValue('steps', steps, formatter),

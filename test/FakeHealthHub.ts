@@ -40,12 +40,12 @@ export class FakeHealthHub implements HealthHub {
   doInvalidRecordsFailAggregates = false;
   pageSize = 1000;
   hasHistoryAccess = false;
-  refusalCount = 0;
   settingsOpenCount = 0;
 
   private readonly records = new Map<string, HubRecord>();
   private readonly changes: Change[] = [];
   private readonly tokens = new Map<string, { changeIndex: number; createdAt: Instant }>();
+  private refusalCount = 0;
   private firstGrantAt: Instant | null = null;
 
   constructor(private readonly clock: Clock) {}
@@ -71,6 +71,10 @@ export class FakeHealthHub implements HealthHub {
   grantTypes(types: readonly HealthType[]): void {
     this.firstGrantAt ??= this.clock.getNow().instant;
     this.grantedTypes.setValue([...new Set([...this.grantedTypes.getValue(), ...types])]);
+  }
+
+  resetRefusalCount(): void {
+    this.refusalCount = 0;
   }
 
   expireTokens(): void {

@@ -13,7 +13,7 @@ const readRules = (sourceSet: string) =>
 
 beforeAll(async () => {
   platformProjectRoot = await mkdtemp(join(tmpdir(), 'tessera-'));
-  const config = withLoopbackCleartext({ name: 'Tessera', slug: 'tessera' }) as any;
+  const config = withLoopbackCleartext({ name: 'Tessera', slug: 'tessera' });
   await config.mods.android.dangerous({ ...config, modRequest: { platformProjectRoot } });
 });
 afterAll(() => rm(platformProjectRoot, { recursive: true }));

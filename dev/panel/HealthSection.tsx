@@ -82,7 +82,7 @@ export function HealthSection({ services }: { services: DevServices }): ReactNod
         />
         <Chip
           label="Forget refusals"
-          onPress={() => (healthHub.refusalCount = 0)}
+          onPress={() => healthHub.resetRefusalCount()}
           testID="dev.hub.forgetRefusals"
         />
       </ChipRow>

@@ -1,4 +1,4 @@
-export const RELOCK_DELAY_MS = 60_000;
+const RELOCK_DELAY_MS = 60_000;
 
 /**
  * `covered` hides the content from the moment the app leaves the foreground, so that no frame of

@@ -12,7 +12,7 @@ import { useToday } from './useToday';
 const PERMISSION_QUERY_KEY = ['reminderPermission'];
 
 /** Returns the due times. They follow writes, the date and, on resume, the time zone. */
-export function useReminderInstants(): Instant[] | undefined {
+function useReminderInstants(): Instant[] | undefined {
   const minuteOfDay = useSetting('reminderMinuteOfDay');
   const { data, refetch } = useLogQuery(
     ['reminderInstants', useToday(), minuteOfDay],

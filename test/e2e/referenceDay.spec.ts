@@ -17,24 +17,24 @@ test('a returning user logs a whole day in the evening without typing', async ({
   await expect(page.getByText('Nothing logged yet — tap a tile or the mic.')).toBeVisible();
 
   let tapCount = 0;
-  const tap = async (target: Locator | string) => {
+  const tapTarget = async (target: Locator | string) => {
     await (typeof target === 'string' ? page.getByTestId(target) : target).click();
     tapCount += 1;
   };
 
-  await tap('today.mood.4');
+  await tapTarget('today.mood.4');
   for (const text of ['Breakfast', 'Lunch', 'Dinner', 'Coffee', 'Coffee']) {
-    await tap('today.quickLog');
-    await tap(page.getByTestId('quickLog.suggestion').filter({ hasText: text }).first());
+    await tapTarget('today.quickLog');
+    await tapTarget(page.getByTestId('quickLog.suggestion').filter({ hasText: text }).first());
     await expect(page.getByTestId('quickLog')).toBeHidden();
   }
-  await tap('today.add.sleep');
-  await tap('form.save');
-  await tap('today.add.gut');
-  await tap('gut.bristol.4');
-  await tap('form.save');
-  await tap('today.add.weight');
-  await tap('form.save');
+  await tapTarget('today.add.sleep');
+  await tapTarget('form.save');
+  await tapTarget('today.add.gut');
+  await tapTarget('gut.bristol.4');
+  await tapTarget('form.save');
+  await tapTarget('today.add.weight');
+  await tapTarget('form.save');
   await expect(page.getByTestId('today.tile.weight')).toContainText('kg');
   expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
 

@@ -1,27 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import type { Database as SqlJsConnection } from 'sql.js';
-import { createFakeAiClient, FAKE_AI_PROVIDER, type FakeAiClient } from '../../dev/FakeAiClient';
-import { FakeBackGesture } from '../../dev/fakes/FakeBackGesture';
+import { createFakeAiClient, type FakeAiClient } from '../../dev/FakeAiClient';
+import { createCommonFakes, type CommonFakes } from '../../dev/fakes/createCommonFakes';
 import { createFakeCamera, type FakeCamera } from '../../dev/fakes/FakeCamera';
-import { FakeDateTimePicker } from '../../dev/fakes/FakeDateTimePicker';
-import { FakeDeviceLock } from '../../dev/fakes/FakeDeviceLock';
-import { FakeFileSharer } from '../../dev/fakes/FakeFileSharer';
-import { FakeFileStore } from '../../dev/fakes/FakeFileStore';
-import { FakePdfPrinter } from '../../dev/fakes/FakePdfPrinter';
-import { FakeReminderScheduler } from '../../dev/fakes/FakeReminderScheduler';
-import { FakeSecretStore } from '../../dev/fakes/FakeSecretStore';
 import { FakeSpeechRecognizer } from '../../dev/fakes/FakeSpeechRecognizer';
-import { FakeSystemTheme } from '../../dev/fakes/FakeSystemTheme';
 import { SqlFaultInjector } from '../../dev/fakes/SqlFaultInjector';
 import { createDatabase } from '../../src/db/database';
-import type { AiProvider } from '../../src/domain/ai/aiProvider';
-import { createStore, type Store } from '../../src/domain/createStore';
 import type { Settings } from '../../src/domain/settings';
 import { createSettingsStore } from '../../src/services/settingsStore';
 import { createSyncRunner } from '../../src/usecases/health/syncRunner';
 import { createJobRunner } from '../../src/usecases/jobRunner';
 import type { Services } from '../../src/usecases/services';
-import { FakeHealthHub } from '../FakeHealthHub';
 import { createSqlJsExecutor } from './createSqlJsExecutor';
 import { FakeClock } from './FakeClock';
 import { FakeExternalApps } from './FakeExternalApps';
@@ -29,28 +18,16 @@ import { FakeFilePicker } from './FakeFilePicker';
 import { FakeKeyValueStorage } from './FakeKeyValueStorage';
 import { TEST_LOCALE } from './testLocale';
 
-export interface TestServices extends Services {
+export interface TestServices extends Omit<Services, keyof CommonFakes>, CommonFakes {
   clock: FakeClock;
-  dateTimePicker: FakeDateTimePicker;
-  networkStatus: Store<boolean>;
   externalApps: FakeExternalApps;
   keyValueStorage: FakeKeyValueStorage;
   sqlFaults: SqlFaultInjector;
   sqlConnection: SqlJsConnection;
-  fileStore: FakeFileStore;
-  fileSharer: FakeFileSharer;
-  deviceLock: FakeDeviceLock;
-  reminderScheduler: FakeReminderScheduler;
-  pdfPrinter: FakePdfPrinter;
-  systemTheme: FakeSystemTheme;
   filePicker: FakeFilePicker;
-  healthHub: FakeHealthHub;
   aiClient: FakeAiClient;
-  bundledAiProvider: Store<AiProvider | null>;
-  secretStore: FakeSecretStore;
   speechRecognizer: FakeSpeechRecognizer;
   camera: FakeCamera;
-  backGesture: FakeBackGesture;
 }
 
 export interface TestServicesOptions {
@@ -72,10 +49,11 @@ export async function createTestServices(options: TestServicesOptions = {}): Pro
   const keyValueStorage = new FakeKeyValueStorage();
   const settingsStore = createSettingsStore(keyValueStorage);
   await settingsStore.update({ onboarded: true, ...options.settings });
-  const fileStore = new FakeFileStore();
   const clock = new FakeClock(options.now, options.timeZone);
+  const fakes = createCommonFakes(clock);
 
   return {
+    ...fakes,
     database,
     sqlFaults,
     sqlConnection: connection,
@@ -85,23 +63,11 @@ export async function createTestServices(options: TestServicesOptions = {}): Pro
     jobRunner: createJobRunner(),
     generateId: randomUUID,
     locale: TEST_LOCALE,
-    dateTimePicker: new FakeDateTimePicker(),
-    networkStatus: createStore(true),
     externalApps: new FakeExternalApps(),
-    fileStore,
-    filePicker: new FakeFilePicker(fileStore),
-    fileSharer: new FakeFileSharer(),
-    deviceLock: new FakeDeviceLock(),
-    reminderScheduler: new FakeReminderScheduler(),
-    pdfPrinter: new FakePdfPrinter(fileStore),
-    systemTheme: new FakeSystemTheme(),
-    healthHub: new FakeHealthHub(clock),
+    filePicker: new FakeFilePicker(fakes.fileStore),
     syncRunner: createSyncRunner(),
     aiClient: createFakeAiClient(),
-    bundledAiProvider: createStore<AiProvider | null>(FAKE_AI_PROVIDER),
-    secretStore: new FakeSecretStore(),
     speechRecognizer: new FakeSpeechRecognizer(),
     camera: createFakeCamera(),
-    backGesture: new FakeBackGesture(),
   };
 }

@@ -17,7 +17,7 @@ interface SkeletonProps {
 
 /** Pulsing blocks, one per entry of `heights`, in place of cards that are loading. */
 export function Skeleton({ heights, testID = 'skeleton' }: SkeletonProps): ReactNode {
-  const backgroundColor = useColors().surfaceRaised;
+  const backgroundColor = useColors().border;
   const opacity = useSharedValue(0.7);
   useEffect(() => {
     opacity.set(withRepeat(withTiming(0.35, { duration: PULSE_DURATION_MS }), -1, true));

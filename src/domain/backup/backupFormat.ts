@@ -48,7 +48,7 @@ export type BackupPage = {
 export const SECTION_NAMES = Object.keys(SECTION_SCHEMAS) as SectionName[];
 
 /** Preferences only. Consent, the provider, permissions and the lock belong to one phone. */
-export const backupSettingsSchema = settingsSchema.pick({
+const backupSettingsSchema = settingsSchema.pick({
   appearance: true,
   units: true,
   cycleEnabled: true,

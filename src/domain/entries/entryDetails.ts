@@ -161,5 +161,4 @@ export type MealItem = z.infer<typeof mealItemSchema>;
 export type MealType = (typeof MEAL_TYPES)[number];
 export type SleepStage = (typeof SLEEP_STAGES)[number];
 export type SleepStageInterval = z.infer<typeof sleepStageIntervalSchema>;
-export type ActivityIntensity = (typeof ACTIVITY_INTENSITIES)[number];
 export type CycleEventKind = (typeof CYCLE_EVENT_KINDS)[number];

@@ -21,7 +21,7 @@ export const VITAL_METRICS = [
 export type VitalMetric = (typeof VITAL_METRICS)[number];
 
 /** The stored unit of each vital, and the inclusive range of a plausible sample. */
-export const VITAL_LIMITS: Record<VitalMetric, { unit: string; min: number; max: number }> = {
+const VITAL_LIMITS: Record<VitalMetric, { unit: string; min: number; max: number }> = {
   hrv: { unit: 'ms', min: 1, max: 300 },
   rhr: { unit: 'bpm', min: 20, max: 250 },
   bodyTemp: { unit: '°C', min: 30, max: 45 },

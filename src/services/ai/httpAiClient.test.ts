@@ -45,7 +45,7 @@ function buildOptions(changes = {}) {
   return { provider, apiKey: API_KEY, signal: new AbortController().signal, ...changes };
 }
 
-function parseMeal(responders: Responder[], { timeoutMs = AI_TIMEOUT_MS, ...changes } = {} as any) {
+function parseMeal(responders: Responder[], { timeoutMs = AI_TIMEOUT_MS, ...changes } = {}) {
   server.responders = responders;
   return createHttpAiClient(timeoutMs).parseMeal(INPUT, buildOptions(changes));
 }

@@ -21,7 +21,7 @@ import { loadChatRequest } from './loadChatRequest';
 
 const TODAY = '2026-04-08';
 
-async function loadInput(services: TestServices, question: string, options = {} as any) {
+async function loadInput(services: TestServices, question: string, options = {}) {
   const { hasNotes = false, isCycleIncluded = true, units = TEST_FORMATTER.units } = options;
   const log = await loadFullLog(services, { today: TODAY, units, isCycleIncluded });
   return (await loadChatRequest(services, log, { question, hasNotes })).request.input;
@@ -38,7 +38,7 @@ function storeMessages({ database }: TestServices, texts: string[]) {
     createdAt: new Date(index * 1000).toISOString(),
     updatedAt: new Date(index * 1000).toISOString(),
   }));
-  return database.runTransaction((transaction) => upsertChatMessages(transaction, messages as any));
+  return database.runTransaction((transaction) => upsertChatMessages(transaction, messages));
 }
 
 async function createMoodLog(moodsByTime: Record<string, number>, timeZone?: string) {

@@ -36,7 +36,7 @@ export function DevShell({ services, children }: DevShellProps): ReactNode {
   if (!isReady) return null;
   return (
     <SafeAreaProvider>
-      <View key={appKey} style={[styles.app, isDesktop && styles.rounded]}>
+      <View key={appKey} style={[styles.app, isDesktop && [styles.rounded, styles.statusBar]]}>
         {children}
       </View>
       {(isDesktop || isPanelOpen) && (
@@ -62,6 +62,7 @@ const createStyles = (colors: Colors) =>
   StyleSheet.create({
     app: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
     rounded: { borderRadius: 28, overflow: 'hidden' },
+    statusBar: { paddingTop: 16 },
     panel: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
     dockedPanel: { left: 436, right: -360 },
     handle: {

@@ -19,7 +19,7 @@ export interface CycleStatus {
 }
 
 /** Returns the length from which the cycle's phases are estimated. */
-export function getPhaseBasisLength(cycle: Cycle): number {
+function getPhaseBasisLength(cycle: Cycle): number {
   return getActualLength(cycle) ?? cycle.usualLengthDays;
 }
 

@@ -16,8 +16,10 @@ export function useDaySummary(
   return useLogQuery<DaySummary>(
     ['day', depth, date, useToday(), isCycleEnabled],
     (services) => DAY_LOADERS[depth](services, date),
-    // The previous day stays while the next one loads, unless it has cycle data that must go.
     {
+      // Today stays visible behind Quick Log, where it has no focus.
+      subscribed: true,
+      // The previous day stays while the next one loads, unless it has cycle data that must go.
       placeholderData: (previous) =>
         previous?.cycleHistory && !isCycleEnabled ? undefined : previous,
     },

@@ -22,7 +22,7 @@ export const LOG_QUERY_KEY = 'log';
 export function useLogQuery<Data>(
   key: QueryKey,
   loadData: (services: Services, signal: AbortSignal) => Promise<Data>,
-  options?: Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData' | 'gcTime'>,
+  options?: Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData' | 'gcTime' | 'subscribed'>,
 ): UseQueryResult<Data> {
   const services = useServices();
   return useQuery({

@@ -98,7 +98,7 @@ test('vitals', async ({ page }) => {
   await captureState(page, 'vitals');
   await captureState(page, 'vitals-glucose', page.getByTestId('vitals.glucose'));
   await pressDevControls(page, 'dev.sqlFault.failReads', 'dev.invalidate');
-  await page.getByTestId('query.error').waitFor();
+  await page.getByTestId('vitals.screen').getByTestId('query.error').waitFor();
   await captureState(page, 'vitals-error');
 });
 

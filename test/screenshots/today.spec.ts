@@ -74,6 +74,8 @@ test('Today with long text', async ({ page }) => {
 test('Today while loading and after a failed read', async ({ page }) => {
   await openApp(page, 'empty', '/settings');
   await pressDevControls(page, 'dev.sqlFault.stallReads');
+  // Turning cycle tracking off discards the day that Today has already loaded.
+  await page.getByTestId('settings.cycle').click();
   await page.getByTestId('header.back').click();
   await captureState(page, 'today-loading');
   await pressDevControls(page, 'dev.sqlFault.failReads');

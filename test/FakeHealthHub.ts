@@ -1,5 +1,5 @@
 import { minutesInDay } from 'date-fns/constants';
-import { createStore } from '../src/domain/createStore';
+import { createStore, type Store } from '../src/domain/createStore';
 import { addMinutes, getElapsedMinutes, type Instant } from '../src/domain/dates/zonedTime';
 import type { HealthType } from '../src/domain/health/healthTypes';
 import type { HubRecord, TimeWindow } from '../src/domain/health/hubRecord';
@@ -26,12 +26,22 @@ interface Change {
   isDeletion: boolean;
 }
 
+type HubFault = (typeof HUB_FAULTS)[number];
+
+/** `stall` delays the call until the fault changes. */
+async function applyFault(store: Store<HubFault>): Promise<void> {
+  if (store.getValue() === 'stall') await new Promise<void>((resolve) => store.subscribe(resolve));
+  const fault = store.getValue();
+  if (fault === 'quota' || fault === 'unknown') throw new HealthHubError(fault);
+}
+
 /** An in-memory Health Connect with its paging, change log, permissions and failures. */
 export class FakeHealthHub implements HealthHub {
   readonly status = createStore<HubStatus>('available');
   readonly dialogAnswer = createStore<(typeof DIALOG_ANSWERS)[number]>('allowAll');
-  /** Applies to every read. `stall` delays a read until the fault changes. */
-  readonly fault = createStore<(typeof HUB_FAULTS)[number]>('none');
+  /** Applies to every read. */
+  readonly fault = createStore<HubFault>('none');
+  readonly statusFault = createStore<HubFault>('none');
   readonly grantedTypes = createStore<HealthType[]>([]);
   /** Runs before each read. A test can throw from it, or change the hub in the middle of a sync. */
   onRead: (type: HealthType) => void | Promise<void> = () => undefined;
@@ -82,6 +92,7 @@ export class FakeHealthHub implements HealthHub {
   }
 
   async getStatus(): Promise<HubStatus> {
+    await applyFault(this.statusFault);
     return this.status.getValue();
   }
 
@@ -159,11 +170,7 @@ export class FakeHealthHub implements HealthHub {
 
   private async beginRead(type: HealthType): Promise<void> {
     await this.onRead(type);
-    if (this.fault.getValue() === 'stall') {
-      await new Promise<void>((resolve) => this.fault.subscribe(resolve));
-    }
-    const fault = this.fault.getValue();
-    if (fault === 'quota' || fault === 'unknown') throw new HealthHubError(fault);
+    await applyFault(this.fault);
     if (!this.grantedTypes.getValue().includes(type)) throw new HealthHubError('permission');
   }
 

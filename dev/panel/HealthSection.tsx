@@ -52,6 +52,12 @@ export function HealthSection({ services }: { services: DevServices }): ReactNod
         testID="dev.hub.status"
       />
       <StoreChoice
+        label="Status fault"
+        store={healthHub.statusFault}
+        options={HUB_FAULTS}
+        testID="dev.hub.statusFault"
+      />
+      <StoreChoice
         label="Answer to the permission dialog"
         store={healthHub.dialogAnswer}
         options={DIALOG_ANSWERS}

@@ -27,6 +27,16 @@ test('health unavailable', async ({ page }) => {
   await captureState(page, 'health-unavailable');
 });
 
+test('health while loading and without an answer', async ({ page }) => {
+  await openApp(page, 'empty', '/settings');
+  await pressDevControls(page, 'dev.hub.statusFault.stall');
+  await page.getByTestId('settings.health').click();
+  await captureState(page, 'health-loading');
+  await pressDevControls(page, 'dev.hub.statusFault.unknown');
+  await page.getByTestId('health.error').waitFor();
+  await captureState(page, 'health-error');
+});
+
 test('health first sync', async ({ page }) => {
   await connectHub(page, 'dev.hub.fault.stall');
   await page.getByTestId('health.progress').waitFor();

@@ -95,10 +95,10 @@ export function readCsvTable(fileText: string): CsvTable {
 
   const body = text.slice(firstLines.slice(0, lineIndex + 1).join('\n').length + 1);
   const firstRowNumber = lineIndex + 2;
-  const { data, errors } = Papa.parse<string[]>(
-    normalizeQuotes(body, header),
-    { delimiter, newline: '\n' },
-  );
+  const { data, errors } = Papa.parse<string[]>(normalizeQuotes(body, header), {
+    delimiter,
+    newline: '\n',
+  });
   if (errors[0]) {
     throw new InvalidFileError(
       `A quotation mark in row ${firstRowNumber + (errors[0].row ?? 0)} isn't closed properly, ` +

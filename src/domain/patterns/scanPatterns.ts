@@ -116,8 +116,7 @@ function mergeLink(link: Link, patterns: Pattern[], context: ScanContext): void 
   const getAdjusted = (id: MetricId): AdjustedSeries =>
     context.getAdjusted(getSeries(context.dailyValues, id));
   const explanation = patterns.find(
-    (pattern) =>
-      isPairOf(pattern, predictor, outcome) || isExplainedBy(pair, pattern, getAdjusted),
+    (pattern) => isPairOf(pattern, predictor, outcome) || isExplainedBy(pair, pattern, getAdjusted),
   );
   if (explanation) {
     explanation.overlappingPairs.push(pair);

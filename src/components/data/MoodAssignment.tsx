@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../context/FormatterContext';
-import { MOOD_LABELS } from '../../domain/entries/entryLabels';
+import { MOOD_LABELS, MOOD_SCORES } from '../../domain/entries/entryLabels';
 import { formatCount } from '../../domain/format/formatCount';
 import {
   BUILT_IN_MOOD_SCORES,
@@ -10,8 +10,6 @@ import {
 } from '../../domain/import/moodLabels';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../theme';
 import { AppText, Button, ListGroup, MoodFace, Row, Section, Touchable } from '../ui';
-
-const MOOD_SCORES = Object.keys(MOOD_LABELS).map(Number);
 
 interface MoodLabelRowProps {
   moodLabel: MoodLabelCount;

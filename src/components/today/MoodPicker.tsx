@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MOOD_LABELS } from '../../domain/entries/entryLabels';
+import { MOOD_LABELS, MOOD_SCORES } from '../../domain/entries/entryLabels';
 import { MIN_TOUCH_TARGET, RADIUS } from '../../theme';
 import { MoodFace, Touchable } from '../ui';
 
-const SCORES = [1, 2, 3, 4, 5];
 const FACE_SIZE = 42;
 
-export const MOOD_PICKER_MIN_WIDTH = SCORES.length * MIN_TOUCH_TARGET;
+export const MOOD_PICKER_MIN_WIDTH = MOOD_SCORES.length * MIN_TOUCH_TARGET;
 
 interface MoodPickerProps {
   selectedScore: number | undefined;
@@ -17,11 +16,11 @@ interface MoodPickerProps {
 export function MoodPicker({ selectedScore, onSelect }: MoodPickerProps): ReactNode {
   return (
     <View role="radiogroup" aria-label="Log your mood" style={styles.row}>
-      {SCORES.map((score) => (
+      {MOOD_SCORES.map((score) => (
         <Touchable
           key={score}
           role="radio"
-          label={`${MOOD_LABELS[score]}, ${score} of ${SCORES.length}`}
+          label={`${MOOD_LABELS[score]}, ${score} of ${MOOD_SCORES.length}`}
           aria-checked={score === selectedScore}
           onPress={() => onSelect(score)}
           testID={`today.mood.${score}`}

@@ -1,10 +1,10 @@
-import { asc, count, getTableName, gt, isNotNull, min, sql } from 'drizzle-orm';
+import { asc, count, getTableName, gt, min, sql } from 'drizzle-orm';
 import type { RecordOf, SectionName } from '../../domain/backup/backupFormat';
 import type { DateRange, LocalDate } from '../../domain/dates/localDate';
 import type { Transaction } from '../database';
 import { chatMessages, insights, mutedTopics } from '../schema/ai';
 import { cycleReviews } from '../schema/cycleReviews';
-import { entries, meals } from '../schema/entries';
+import { entries } from '../schema/entries';
 import { orphanedAnnotations, recordLinks, skippedRecords, syncStates } from '../schema/healthSync';
 import { vitalSamples } from '../schema/vitals';
 import { selectRows } from '../selectRows';
@@ -57,14 +57,6 @@ export async function countSectionRows(
     rowCounts[name] = row?.rowCount ?? 0;
   }
   return rowCounts as Record<TableSectionName, number>;
-}
-
-export async function listKeptPhotoFileNames(transaction: Transaction): Promise<string[]> {
-  const rows = await transaction
-    .selectDistinct({ fileName: meals.photoFileName })
-    .from(meals)
-    .where(isNotNull(meals.photoFileName));
-  return rows.flatMap(({ fileName }) => fileName ?? []);
 }
 
 /** Returns the dates of the first and the last record, or null for an empty log. */

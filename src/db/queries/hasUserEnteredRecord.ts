@@ -1,8 +1,9 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type { LocalDate } from '../../domain/dates/localDate';
 import type { Transaction } from '../database';
 import { entries } from '../schema/entries';
 import { vitalSamples } from '../schema/vitals';
+import { IS_TYPED_VITAL_SAMPLE } from './dailyValues';
 
 /** True if localDate has an entry or a vital sample that did not come from Health Connect. */
 export async function hasUserEnteredRecord(
@@ -18,8 +19,7 @@ export async function hasUserEnteredRecord(
   const sampleRows = await transaction
     .select({ id: vitalSamples.id })
     .from(vitalSamples)
-    // The literal matches the partial index's condition; a bound parameter may not.
-    .where(and(eq(vitalSamples.localDate, localDate), sql`${vitalSamples.source} <> 'import'`))
+    .where(and(eq(vitalSamples.localDate, localDate), IS_TYPED_VITAL_SAMPLE))
     .limit(1);
   return sampleRows.length > 0;
 }

@@ -5,6 +5,7 @@ import {
   BRISTOL_LABELS,
   CYCLE_EVENT_LABELS,
   MOOD_LABELS,
+  MOOD_SCORES,
   SEVERITY_LABELS,
 } from '../../domain/entries/entryLabels';
 import { getMetric } from '../../domain/metrics/metric';
@@ -22,7 +23,6 @@ import {
 } from '../schema/entries';
 import { vitalSamples } from '../schema/vitals';
 
-const MOOD_SCORES = Object.keys(MOOD_LABELS).map(Number);
 const BRISTOL_TYPES = Object.keys(BRISTOL_LABELS).map(Number);
 /** Without 0, so that a search for a symptom does not find the check-ins that deny it. */
 const PRESENT_SEVERITIES = [1, 2, 3];

@@ -4,7 +4,7 @@ import { meals } from '../schema/entries';
 
 export async function listPhotoFileNames(transaction: Transaction): Promise<string[]> {
   const rows = await transaction
-    .select({ fileName: meals.photoFileName })
+    .selectDistinct({ fileName: meals.photoFileName })
     .from(meals)
     .where(isNotNull(meals.photoFileName));
   return rows.flatMap((row) => row.fileName ?? []);

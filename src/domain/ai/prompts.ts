@@ -1,4 +1,5 @@
 import { TRIGGER_TAGS } from '../entries/entryLabels';
+import { createJpegDataUri } from '../meals/mealDraft';
 import type { AiCall, AiRequest } from './aiRequest';
 import { getResultJsonSchema } from './aiResults';
 
@@ -64,7 +65,7 @@ function buildUserContent({ call, input }: AiRequest): string | ContentPart[] {
   if (call !== 'analysePhoto') return JSON.stringify(input);
   return [
     { type: 'text', text: 'The photo of the meal.' },
-    { type: 'image_url', image_url: { url: `data:image/jpeg;base64,${input.jpegBase64}` } },
+    { type: 'image_url', image_url: { url: createJpegDataUri(input.jpegBase64) } },
   ];
 }
 

@@ -5,6 +5,7 @@ import type { CycleEventKind } from './entryDetails';
 export type ScaleLabels = Readonly<Record<number, string>>;
 
 export const MOOD_LABELS: ScaleLabels = { 1: 'Awful', 2: 'Low', 3: 'Okay', 4: 'Good', 5: 'Great' };
+export const MOOD_SCORES = Object.keys(MOOD_LABELS).map(Number);
 export const ENERGY_LABELS: ScaleLabels = {
   1: 'Drained',
   2: 'Tired',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Formatter } from '../format/formatter';
+import { roundToDigits } from '../format/roundToDigits';
 
 /** `1,234` and `1.234` are a thousand in some locales and a fraction in others. */
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
@@ -22,10 +23,6 @@ export function formatNumberInput(value: number | null, formatter: Formatter): s
   const decimalSeparator = formatter.formatNumber(0.5, 1).includes(',') ? ',' : '.';
   const text = String(value).replace('.', decimalSeparator);
   return AMBIGUOUS_NUMBER.test(text) ? `${text}0` : text;
-}
-
-export function roundToDigits(value: number, fractionDigits: number): number {
-  return Number(value.toFixed(fractionDigits));
 }
 
 const STEP_FRACTION_DIGITS = 6;

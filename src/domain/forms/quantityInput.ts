@@ -1,17 +1,13 @@
 import { z } from 'zod';
 import type { Formatter } from '../format/formatter';
+import { roundToDigits } from '../format/roundToDigits';
 import {
   convertToDisplayUnit,
   convertToStoredUnit,
   UNIT_DEFINITIONS,
   type DisplayUnit,
 } from '../units/units';
-import {
-  formatNumberInput,
-  numberInputSchema,
-  parseNumberInput,
-  roundToDigits,
-} from './numberInput';
+import { formatNumberInput, numberInputSchema, parseNumberInput } from './numberInput';
 
 /** A number field that shows a stored value in a display unit. */
 export interface QuantityInput {

@@ -2,18 +2,14 @@ import { z } from 'zod';
 import { substanceSchema } from '../entries/entryDetails';
 import { CAFFEINE_MG_PER_CUP, MAX_CAFFEINE_MG, type SubstanceUnit } from '../entries/substances';
 import type { Formatter } from '../format/formatter';
+import { roundToDigits } from '../format/roundToDigits';
 import {
   createCommonValues,
   defineEntryFormSchema,
   type EntryFormContext,
   type EntryFormValues,
 } from './entryForm';
-import {
-  formatNumberInput,
-  numberInputSchema,
-  parseNumberInput,
-  roundToDigits,
-} from './numberInput';
+import { formatNumberInput, numberInputSchema, parseNumberInput } from './numberInput';
 import { getDefaultDose, type Dose } from './substancePresets';
 
 /** A larger number is a volume, such as 330 for a beer. */

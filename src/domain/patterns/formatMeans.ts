@@ -1,11 +1,8 @@
 import type { Formatter } from '../format/formatter';
+import { roundToDigits } from '../format/roundToDigits';
 import { formatMetricAverage, formatMetricDifference } from '../metrics/formatMetric';
 import { getMetric, type MetricId } from '../metrics/metric';
 import { convertToDisplayUnit, convertToStoredUnit, UNIT_DEFINITIONS } from '../units/units';
-
-function roundToDigits(value: number, fractionDigits: number): number {
-  return Number(value.toFixed(fractionDigits));
-}
 
 /** Rounds a stored value to the number that is displayed for it. */
 function roundForDisplay(

@@ -1,10 +1,10 @@
 import {
   countSectionRows,
   getRecordKey,
-  listKeptPhotoFileNames,
   listSectionPage,
   type TableSectionName,
 } from '../../db/queries/backup';
+import { listPhotoFileNames } from '../../db/queries/meals';
 import {
   createZeroCounts,
   formatFooter,
@@ -56,7 +56,7 @@ async function* readPhotoPages(
 
 export const writeBackup: WriteExport = async (services, appendText, control) => {
   const { database, settingsStore, clock } = services;
-  const photoFileNames = await database.runTransaction(listKeptPhotoFileNames);
+  const photoFileNames = await database.runTransaction(listPhotoFileNames);
   const rowCounts = await database.runTransaction(countSectionRows);
   const totalCount = sumCounts({ ...rowCounts, photos: photoFileNames.length });
   const recordCounts = createZeroCounts();
